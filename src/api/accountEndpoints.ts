@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+
+import { sendRequest } from './httpClient';
+import type { Connection } from './request';
+import { databaseSchema, loginResponseSchema, secondFactorResponseSchema, tokenSchema } from './schemas';
+
+const DATABASES_PATH = 'databases';
+
+/** An empty body parses as null. A web page does not pass. */
+const noContentSchema = v.nullable(v.object({}));
+
+interface LoginBody {
+    username: string;
+    password: string;
+    databaseId: string;
+    deviceName: string;
+    deviceToken?: string;
+}
+
+interface SecondFactorBody {
+    challengeId: string;
+    code: string;
+    remember: boolean;
+}
+
+export function listDatabases(connection: Connection) {
+    return sendRequest(connection, { method: 'GET', pathSegments: [DATABASES_PATH] }, v.array(databaseSchema));
+}
+
+/** Returns the API address whose database lookup is `url`, or null when `url` is not a database lookup. */
+export function getApiUrlOfDatabaseLookup(url: string): string | null {
+    return new RegExp(`^([^?#]+)/${DATABASES_PATH}$`).exec(url)?.[1] ?? null;
+}
+
+export function submitLogin(connection: Connection, body: LoginBody) {
+    return sendRequest(connection, { method: 'POST', pathSegments: ['login'], body }, loginResponseSchema);
+}
+
+export function submitSecondFactor(connection: Connection, body: SecondFactorBody) {
+    return sendRequest(
+        connection,
+        { method: 'POST', pathSegments: ['login', '2fa'], body },
+        secondFactorResponseSchema
+    );
+}
+
+export function submitLogout(connection: Connection) {
+    return sendRequest(connection, { method: 'POST', pathSegments: ['logout'] }, noContentSchema);
+}
+
+export function listTokens(connection: Connection) {
+    return sendRequest(connection, { method: 'GET', pathSegments: ['tokens'] }, v.array(tokenSchema));
+}
+
+/** `password` is omitted after a biometric confirmation. */
+export function deleteToken(connection: Connection, tokenId: string, password?: string) {
+    const body = password === undefined ? undefined : { password };
+    return sendRequest(connection, { method: 'DELETE', pathSegments: ['tokens', tokenId], body }, noContentSchema);
+}

@@ -1,0 +1,47 @@
+/** A 4xx other than 408 with a valid error body, or a 401 to a request without an access token. */
+export interface Rejection {
+    kind: 'rejected';
+    status: number;
+    code: string;
+    /** Empty when a 401 has no valid error body. */
+    message: string;
+    attemptsRemaining?: number;
+    retryAfterSeconds?: number;
+    /** The response's `Date` header, in milliseconds since the Unix epoch. */
+    serverTime?: number;
+}
+
+export interface SchemaIssue {
+    /** Dot path of the field, or an empty string for the body itself. */
+    path: string;
+    expected: string;
+    /** May hold a secret from the response: never display, store or log it unfiltered. */
+    received: string;
+}
+
+export type ApiError =
+    | Rejection
+    /** A 401 to a request with an access token. */
+    | { kind: 'sessionExpired' }
+    /** DNS, TLS or connection failure. React Native does not tell them apart. */
+    | { kind: 'unreachable' }
+    | { kind: 'timeout' }
+    | { kind: 'redirected'; targetUrl: string }
+    /** A 5xx, a 408, or a 4xx without a valid error body. */
+    | { kind: 'httpError'; status: number }
+    /** A 2xx whose body is not JSON or does not match the schema. */
+    | { kind: 'invalidResponse'; isJson: boolean };
+
+export type ApiResult<Data, Failure = ApiError> =
+    { data: Data; error?: undefined } | { data?: undefined; error: Failure };
+
+export function isConnectionError(error: { kind: string } | undefined): boolean {
+    return error?.kind === 'unreachable' || error?.kind === 'timeout';
+}
+
+export function hasRejectionCode<Code extends string>(
+    error: ApiError | undefined,
+    code: Code
+): error is Rejection & { code: Code } {
+    return error?.kind === 'rejected' && error.code === code;
+}

@@ -1,0 +1,15 @@
+export interface FakeClock {
+    getTime: () => number;
+    advance: (durationMs: number) => void;
+}
+
+/** The system clock plus an offset. Advancing it fires no timer, like time that passes in the background. */
+export function createFakeClock(): FakeClock {
+    let offsetMs = 0;
+    return {
+        getTime: () => Date.now() + offsetMs,
+        advance(durationMs) {
+            offsetMs += durationMs;
+        }
+    };
+}

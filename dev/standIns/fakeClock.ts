@@ -1,5 +1,6 @@
 export interface FakeClock {
     getTime: () => number;
+    getOffsetMs: () => number;
     advance: (durationMs: number) => void;
 }
 
@@ -8,6 +9,7 @@ export function createFakeClock(): FakeClock {
     let offsetMs = 0;
     return {
         getTime: () => Date.now() + offsetMs,
+        getOffsetMs: () => offsetMs,
         advance(durationMs) {
             offsetMs += durationMs;
         }

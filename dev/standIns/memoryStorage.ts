@@ -1,6 +1,6 @@
 import type { KeyValueStorage, SecureStorage } from '@/services/platformServices';
 
-interface StorageFailure {
+export interface StorageFailure {
     operation: 'read' | 'write';
     /** Limits the failure to matching keys. `getAllKeys` and `clear` fail only without a pattern. */
     keyPattern?: RegExp;

@@ -1,0 +1,63 @@
+import { expect, type Page } from '@playwright/test';
+
+import { DATABASES } from '../../../dev/server/fixtures';
+import { generateTotpCode, TEST_LOGINS, type TestLogin } from '../../../dev/testLogins';
+import { createDeviceDriver } from './deviceDriver';
+
+const TOTP_PERIOD_MS = 30_000;
+
+export type AppDriver = ReturnType<typeof createAppDriver>;
+
+/** Drives the app by its English labels. The page's `baseURL` must be the preview's address. */
+export function createAppDriver(page: Page, getServerUrl: () => string) {
+    const device = createDeviceDriver(page);
+    const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+    const getField = (name: string | RegExp) => page.getByRole('textbox', { name, exact: true });
+    let lastTotpCode: string | undefined;
+
+    /** The server accepts a code once, so a second sign-in within one period advances the clock. */
+    async function generateUnusedTotpCode() {
+        if (generateTotpCode(await device.getTime()) === lastTotpCode) {
+            await device.advanceClock(TOTP_PERIOD_MS);
+        }
+        lastTotpCode = generateTotpCode(await device.getTime());
+        return lastTotpCode;
+    }
+
+    /** Starts or restarts the app, optionally through a deep link. Storage is kept. */
+    async function launch(link?: string) {
+        await page.goto(link ? `/?${new URLSearchParams({ link })}` : '/');
+        await page.waitForFunction(() => window.previewDevice?.services.launchScreen.isHidden());
+    }
+
+    async function submitCredentials({ username, password }: Pick<TestLogin, 'username' | 'password'>) {
+        await getField('Username').fill(username);
+        await getField('Password').fill(password);
+        await getButton('Sign in').click();
+    }
+
+    return {
+        getButton,
+        getField,
+        launch,
+        submitCredentials,
+        generateUnusedTotpCode,
+        /** Goes from the first launch to Login. */
+        async configureServer(database = DATABASES[0]) {
+            await launch();
+            await getField('Server address').fill(getServerUrl());
+            await getButton('Find databases').click();
+            await page.getByRole('radio', { name: database.name }).click();
+            await getButton('Save').click();
+            await expect(getField('Username')).toBeVisible();
+        },
+        /** Goes from Login to the Menu. A login with a second factor must not have a remembered device. */
+        async signIn(login: TestLogin = TEST_LOGINS.manager) {
+            await submitCredentials(login);
+            if (login.totpSecret) {
+                await getField('Verification code').fill(await generateUnusedTotpCode());
+            }
+            await expect(getButton('Open menu')).toBeVisible();
+        }
+    };
+}

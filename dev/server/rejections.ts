@@ -21,7 +21,7 @@ const REJECTIONS = {
 
 type RejectionCode = keyof typeof REJECTIONS;
 
-export function getRejectionMessage(code: RejectionCode, language = 'en'): string {
+function getRejectionMessage(code: RejectionCode, language = 'en'): string {
     const [, english, portuguese] = REJECTIONS[code];
     return language.toLowerCase().startsWith('pt') ? portuguese : english;
 }

@@ -5,7 +5,7 @@ import { DATABASES } from './fixtures';
 import { createSampleRecords, createSampleTokens } from './sampleData/sampleRecords';
 import type { Database, DatabaseRecords, FinancialRecord, PixResult, Token } from './wireTypes';
 
-export interface Credential {
+interface Credential {
     secret: string;
     expiryTime: number;
 }

@@ -1,4 +1,4 @@
-// Declared apart from src/api, so that a change to the client's schemas cannot change the server they are tested against.
+// Declared apart from src/api, so that the fake server checks the client independently.
 
 export const PERMISSIONS = [
     'spb.view',

@@ -2,26 +2,13 @@ import * as v from 'valibot';
 
 import { sendRequest } from './httpClient';
 import type { Connection } from './request';
+import type { LoginBody, SecondFactorBody, TokenDeletionBody } from './requestSchemas';
 import { databaseSchema, loginResponseSchema, secondFactorResponseSchema, tokenSchema } from './schemas';
 
 const DATABASES_PATH = 'databases';
 
 /** An empty body parses as null. A web page does not pass. */
 const noContentSchema = v.nullable(v.object({}));
-
-interface LoginBody {
-    username: string;
-    password: string;
-    databaseId: string;
-    deviceName: string;
-    deviceToken?: string;
-}
-
-interface SecondFactorBody {
-    challengeId: string;
-    code: string;
-    remember: boolean;
-}
 
 export function listDatabases(connection: Connection) {
     return sendRequest(connection, { method: 'GET', pathSegments: [DATABASES_PATH] }, v.array(databaseSchema));
@@ -54,6 +41,6 @@ export function listTokens(connection: Connection) {
 
 /** `password` is omitted after a biometric confirmation. */
 export function deleteToken(connection: Connection, tokenId: string, password?: string) {
-    const body = password === undefined ? undefined : { password };
+    const body: TokenDeletionBody | undefined = password === undefined ? undefined : { password };
     return sendRequest(connection, { method: 'DELETE', pathSegments: ['tokens', tokenId], body }, noContentSchema);
 }

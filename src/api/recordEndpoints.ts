@@ -4,6 +4,7 @@ import type { ApiResult } from './apiError';
 import { sendRequest } from './httpClient';
 import type { FinancialRecord, RecordByType, RecordPage, RecordQuery, RecordType } from './records';
 import { buildHeaders, buildUrl, type ApiRequest, type Connection } from './request';
+import type { ApprovalBody, CancellationBody, PaymentBody } from './requestSchemas';
 import {
     createPageSchema,
     pixTransferSchema,
@@ -62,12 +63,12 @@ function postRecordAction<Item extends FinancialRecord>(
 }
 
 export function postSpbApproval(connection: Connection, transfer: SpbTransfer, idempotencyKey: string) {
-    const body = { expectedAmountCents: transfer.amountCents };
+    const body: ApprovalBody = { expectedAmountCents: transfer.amountCents };
     return postRecordAction(connection, transfer, 'approve', { body, idempotencyKey });
 }
 
 export function postPixPayment(connection: Connection, transfer: PixTransfer, idempotencyKey: string, pin: string) {
-    const body = { pin, expectedAmountCents: transfer.amountCents };
+    const body: PaymentBody = { pin, expectedAmountCents: transfer.amountCents };
     return postRecordAction(connection, transfer, 'pay', { body, idempotencyKey });
 }
 
@@ -81,7 +82,8 @@ export function postSettlementCancellation(
     idempotencyKey: string,
     reason: string
 ) {
-    return postRecordAction(connection, settlement, 'cancel', { body: { reason }, idempotencyKey });
+    const body: CancellationBody = { reason };
+    return postRecordAction(connection, settlement, 'cancel', { body, idempotencyKey });
 }
 
 /** Attachments are streamed to disk by the file service, so this call is described and not sent. */

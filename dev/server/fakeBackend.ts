@@ -21,7 +21,7 @@ interface OpenRequest {
     /** Referenced until it is answered: Node stops forwarding aborts to a garbage-collected Request. */
     request: Request;
     reject: (error: unknown) => void;
-    delayTimer?: ReturnType<typeof setTimeout>;
+    cancelDelay?: () => void;
 }
 
 /** The whole fake server without a socket. */
@@ -58,7 +58,10 @@ export function createFakeBackend({ basePath = '', ...stateOptions }: FakeBacken
         const { delayMs, responseFault } = consumeFaults(faults, request);
         const matchingHolds = holds.filter((hold) => consumeMatch(hold, request));
         if (delayMs > 0) {
-            await new Promise((resolve) => (openRequest.delayTimer = setTimeout(resolve, delayMs)));
+            await new Promise<void>((resolve) => {
+                const timeoutId = setTimeout(resolve, delayMs);
+                openRequest.cancelDelay = () => clearTimeout(timeoutId);
+            });
         }
         await waitForRelease(matchingHolds, 'request');
         requireOpenRequest();
@@ -79,8 +82,8 @@ export function createFakeBackend({ basePath = '', ...stateOptions }: FakeBacken
     }
 
     function dropOpenRequests(): void {
-        openRequests.forEach(({ reject, delayTimer }) => {
-            clearTimeout(delayTimer);
+        openRequests.forEach(({ reject, cancelDelay }) => {
+            cancelDelay?.();
             reject(createConnectionError());
         });
         openRequests.clear();

@@ -25,7 +25,7 @@
         0 0 0 8px #000,
         0 0 0 10px var(--divider),
         0 24px 72px rgb(0 0 0 / 60%);
-    scale: var(--scale);
+    transform: scale(var(--scale));
     transform-origin: 0 0;
 
     iframe {

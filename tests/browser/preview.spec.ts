@@ -1,7 +1,16 @@
 import { readFile } from 'node:fs/promises';
 
 import { DATABASES } from '../../dev/server/fixtures';
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { expect, test } from './support/fixtures';
+
+test('keeps the session across a reload', async ({ app }) => {
+    await app.configureServer();
+    await app.signIn(TEST_LOGINS.approver);
+    await app.launch();
+
+    await expect(app.getButton('Open menu')).toBeVisible();
+});
 
 test.describe('at phone width', () => {
     test.beforeEach(({ app }) => app.launch());

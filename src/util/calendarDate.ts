@@ -32,3 +32,7 @@ export function getRangeEndingOn(to: CalendarDate, dayCount: number): DateRange 
 export function isDateInRange(date: CalendarDate, { from, to }: DateRange): boolean {
     return date >= from && date <= to;
 }
+
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+    return dayjs(date).add(monthCount, 'month').format(CALENDAR_DATE_FORMAT);
+}

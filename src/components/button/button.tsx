@@ -1,0 +1,73 @@
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from '@/components/icon/icon';
+import { AppText } from '@/components/text/appText';
+import { colors, layout } from '@/constants/theme';
+import { Touchable } from './touchable';
+
+export interface ButtonProps {
+    label: string;
+    onPress: () => void;
+    /** `danger` opens a destructive action; `dangerFilled` confirms it. */
+    variant?: 'primary' | 'secondary' | 'danger' | 'dangerFilled';
+    icon?: IconName;
+    isCompact?: boolean;
+    isDisabled?: boolean;
+    isBusy?: boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+    label,
+    onPress,
+    variant = 'primary',
+    icon,
+    isCompact,
+    isDisabled,
+    isBusy,
+    style
+}: ButtonProps) {
+    const isDimmed = isDisabled && !isBusy;
+    const enabledColor = variant === 'danger' ? 'errorText' : 'text';
+    const color = isDimmed ? 'textMuted' : enabledColor;
+
+    return (
+        <Touchable
+            aria-label={label}
+            aria-busy={isBusy}
+            disabled={isDisabled || isBusy}
+            onPress={() => onPress()}
+            style={[styles.button, styles[variant], isCompact && styles.compact, isDimmed && styles.disabled, style]}
+        >
+            {isBusy ? (
+                <ActivityIndicator aria-hidden color={colors[color]} />
+            ) : (
+                icon && <Icon name={icon} color={color} />
+            )}
+            <AppText variant={isCompact ? 'body' : 'button'} color={color} isBold align="center">
+                {label}
+            </AppText>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {
+        minHeight: layout.buttonHeight,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 10,
+        paddingHorizontal: 14,
+        paddingVertical: 5,
+        borderRadius: layout.controlRadius,
+        borderWidth: 1,
+        borderColor: 'transparent'
+    },
+    compact: { minHeight: 48, paddingHorizontal: 24 },
+    primary: { backgroundColor: colors.primary },
+    secondary: { borderColor: colors.border },
+    danger: { borderColor: colors.errorText },
+    dangerFilled: { backgroundColor: colors.errorFill },
+    disabled: { backgroundColor: colors.surfaceRaised, borderColor: 'transparent' }
+});

@@ -1,0 +1,33 @@
+export const common = {
+    back: 'Back',
+    done: 'Done',
+    cancel: 'Cancel',
+    dismiss: 'Dismiss',
+    retry: 'Retry',
+    tryAgain: 'Try again',
+    loading: 'Loading',
+    search: 'Search',
+    clearSearch: 'Clear search',
+    password: 'Password',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    copy: 'Copy {{label}}',
+    copied: 'Copied',
+    offline: 'Offline',
+    refreshFailed: 'Not updated',
+    dataFrom: 'Showing data from {{time}}',
+    switchCompany: 'Switch company',
+    durations: {
+        second_one: '{{count}} second',
+        second_other: '{{count}} seconds',
+        minute_one: '{{count}} minute',
+        minute_other: '{{count}} minutes',
+        hour_one: '{{count}} hour',
+        hour_other: '{{count}} hours',
+        day_one: '{{count}} day',
+        day_other: '{{count}} days'
+    },
+    today: 'Today',
+    yesterday: 'Yesterday',
+    tomorrow: 'Tomorrow'
+};

@@ -1,0 +1,4 @@
+export const menu = {
+    logout: 'Logout',
+    openMenu: 'Open menu'
+};

@@ -1,0 +1,23 @@
+export const spb = {
+    title: 'SPB to Send',
+    detailTitle: 'SPB transfer',
+    hideClosed: 'Hide completed/canceled',
+    searchLabel: 'Name, purpose or amount',
+    empty: 'No transfers in this period',
+    closedHidden: 'Completed and canceled transfers are hidden.',
+    bank: 'Bank',
+    branch: 'Branch',
+    branchNumber: 'Branch {{branch}}',
+    accountNumber: 'Account {{account}}',
+    createdBy: 'Created by',
+    approve: 'Approve',
+    confirmTitle: 'Approve this transfer?',
+    confirm: 'Confirm approval',
+    duplicate: {
+        title: 'Possible duplicate.',
+        sent: 'The same amount went to this account on {{date}}.',
+        notSent: 'Another transfer of the same amount to this account is dated {{date}} ({{status}}).',
+        checking: 'Checking for duplicates…',
+        failed: 'Could not check for duplicates.'
+    }
+};

@@ -1,0 +1,58 @@
+import type { actions as english } from '@/i18n/en/actions';
+
+export const actions: typeof english = {
+    spb: {
+        succeeded: 'Transferência de {{amount}} para {{name}} aprovada',
+        currentStatus: 'A transferência de {{amount}} para {{name}} agora está {{status}}',
+        failed: 'A transferência de {{amount}} para {{name}} está com erro',
+        unconfirmedTitle: 'Esta aprovação pode ter sido feita.',
+        unconfirmedMessage: 'O servidor não respondeu. Verifique a situação antes de aprovar de novo.',
+        missing:
+            'Uma aprovação ({{time}}) ficou sem confirmação, e a transferência de {{date}} não está mais na lista. Confira no sistema financeiro.'
+    },
+    pix: {
+        succeeded: 'Pix de {{amount}} pago a {{name}}',
+        currentStatus: 'O Pix de {{amount}} para {{name}} agora está {{status}}',
+        failed: 'O Pix de {{amount}} para {{name}} não foi efetivado',
+        unconfirmedTitle: 'Este pagamento pode ter sido feito.',
+        unconfirmedMessage: 'O servidor não respondeu. Verifique a situação antes de pagar de novo.',
+        missing:
+            'Um pagamento ({{time}}) ficou sem confirmação, e o Pix de {{date}} não está mais na lista. Confira no sistema financeiro.'
+    },
+    settlement: {
+        succeeded: 'Baixa de {{amount}} cancelada: {{name}}',
+        currentStatus: 'A baixa de {{amount}} ({{name}}) agora está {{status}}',
+        unconfirmedTitle: 'Este cancelamento pode ter sido feito.',
+        unconfirmedMessage: 'O servidor não respondeu. Verifique a situação antes de cancelar de novo.',
+        missing:
+            'Um cancelamento ({{time}}) ficou sem confirmação, e a baixa de {{date}} não está mais na lista. Confira no sistema financeiro.'
+    },
+    unknownStatus:
+        '{{name}} ({{amount}}) está em uma situação que o Rubrica não conhece. Confira no sistema financeiro.',
+    alreadyApproved: 'Já aprovada',
+    outcomeUnknown: 'O servidor não confirmou. O Rubrica está verificando a situação.',
+    notSent: {
+        unavailable: 'Nada foi enviado. Confira o registro e sua conexão e tente de novo.',
+        storageFailure:
+            'Nada foi enviado, porque o celular não conseguiu registrar a operação. Libere espaço e tente de novo.'
+    },
+    checkStatus: 'Verificar situação',
+    stillUnconfirmed: 'Ainda sem mudança. Se continuar assim 2 minutos após o envio, você poderá tentar de novo.',
+    canRetry: 'O servidor não mostra mudança. Você pode tentar de novo.',
+    recordNotFound: 'O servidor não lista mais este registro na data dele. Confira no sistema financeiro.',
+    checkingRecord: 'Conferindo no servidor…',
+    statusChanged: 'A situação mudou para “{{status}}”. Não há o que confirmar.',
+    termsChanged: 'Houve alteração desde que você abriu',
+    previousAmount: 'O valor era {{amount}}.',
+    previousRecipient: 'O destino era {{recipient}}.',
+    acceptChanges: 'Conferi os novos dados',
+    earlierAttempt:
+        'Uma tentativa anterior ({{time}}) ficou sem confirmação. O servidor não mostra mudança desde então.',
+    offline: 'Nada é enviado nem agendado enquanto você estiver sem conexão.',
+    amount: 'Valor',
+    to: 'Para',
+    from: 'De',
+    date: 'Data',
+    account: 'Conta',
+    payingCompany: 'Empresa pagadora'
+};

@@ -14,9 +14,9 @@ export function listDatabases(connection: Connection) {
     return sendRequest(connection, { method: 'GET', pathSegments: [DATABASES_PATH] }, v.array(databaseSchema));
 }
 
-/** Returns the API address whose database lookup is `url`, or null when `url` is not a database lookup. */
-export function getApiUrlOfDatabaseLookup(url: string): string | null {
-    return new RegExp(`^([^?#]+)/${DATABASES_PATH}$`).exec(url)?.[1] ?? null;
+/** Turns the URL of a database lookup, such as a redirect's target, back into an API address. */
+export function removeDatabasesPath(url: string): string {
+    return url.replace(new RegExp(`/${DATABASES_PATH}/?$`), '');
 }
 
 export function submitLogin(connection: Connection, body: LoginBody) {

@@ -28,20 +28,20 @@ export type ApiError =
     | { kind: 'timeout' }
     | { kind: 'redirected'; targetUrl: string }
     /** A 5xx, a 408, or a 4xx without a valid error body. */
-    | { kind: 'httpError'; status: number }
+    | { kind: 'httpError'; status: number; retryAfterSeconds?: number }
     /** A 2xx whose body is not JSON or does not match the schema. */
     | { kind: 'invalidResponse'; isJson: boolean };
+
+/** A read of a whole period can also fail because the period has too many rows. */
+export type ReadError = ApiError | { kind: 'tooManyRows' };
 
 export type ApiResult<Data, Failure = ApiError> =
     { data: Data; error?: undefined } | { data?: undefined; error: Failure };
 
-export function isConnectionError(error: { kind: string } | undefined): boolean {
+export function isConnectionError(error: ReadError | undefined): boolean {
     return error?.kind === 'unreachable' || error?.kind === 'timeout';
 }
 
-export function hasRejectionCode<Code extends string>(
-    error: ApiError | undefined,
-    code: Code
-): error is Rejection & { code: Code } {
-    return error?.kind === 'rejected' && error.code === code;
+export function isForbiddenError(error: ReadError | undefined): boolean {
+    return error?.kind === 'rejected' && error.status === 403;
 }

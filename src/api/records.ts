@@ -11,6 +11,11 @@ export type RecordType = keyof RecordByType;
 export type FinancialRecord = RecordByType[RecordType];
 export type RecordIdentity = Pick<FinancialRecord, 'recordType' | 'companyId' | 'id'>;
 
+/** What it takes to find one record again. */
+export interface RecordLocator extends RecordIdentity {
+    date: CalendarDate;
+}
+
 export interface RecordFilters extends DateRange {
     /** SPB only. */
     hideClosed?: boolean;
@@ -42,6 +47,11 @@ export function getRecordDate(record: FinancialRecord): CalendarDate {
     return record.recordType === 'settlement' ? record.settledAt : record.date;
 }
 
+export function getRecordLocator(record: FinancialRecord): RecordLocator {
+    const { recordType, companyId, id } = record;
+    return { recordType, companyId, id, date: getRecordDate(record) };
+}
+
 export function getRecordName(record: FinancialRecord): string {
     switch (record.recordType) {
         case 'spb':
@@ -56,4 +66,26 @@ export function getRecordName(record: FinancialRecord): string {
 /** Whether the record's status allows its financial action: approve, pay or cancel. */
 export function hasActionableStatus(record: FinancialRecord): boolean {
     return record.status === (record.recordType === 'settlement' ? 'active' : 'pending');
+}
+
+/** The name and the account or key that the money goes to. */
+export function getRecipientDetails(record: FinancialRecord): string[] {
+    switch (record.recordType) {
+        case 'spb':
+            return [record.beneficiaryName, record.bankCode, record.branch, record.account];
+        case 'pix':
+            return [record.receiverName, record.pixKey];
+        case 'settlement':
+            return [record.description, record.account];
+    }
+}
+
+export function hasSameRecipient(record: FinancialRecord, otherRecord: FinancialRecord): boolean {
+    const otherDetails = getRecipientDetails(otherRecord);
+    return getRecipientDetails(record).every((detail, index) => detail === otherDetails[index]);
+}
+
+/** Whether two versions of a record agree on everything that the user confirms. */
+export function hasSameTerms(record: FinancialRecord, otherRecord: FinancialRecord): boolean {
+    return record.amountCents === otherRecord.amountCents && hasSameRecipient(record, otherRecord);
 }

@@ -32,20 +32,21 @@ function parseErrorResponse({ status, headers, bodyText }: HttpResponse, hasAcce
     if (status === 401 && hasAccessToken) {
         return { kind: 'sessionExpired' };
     }
+    const serverTime = parseHttpDate(headers.get('Date'));
+    const retryAfterSeconds = parseRetryAfter(headers.get('Retry-After'), serverTime);
     const errorBody = v.safeParse(errorBodySchema, parseJson(bodyText));
     const isClientError = status >= 400 && status < 500 && status !== 408;
     if (status !== 401 && !(isClientError && errorBody.success)) {
-        return { kind: 'httpError', status };
+        return { kind: 'httpError', status, retryAfterSeconds };
     }
     const body = errorBody.success ? errorBody.output : undefined;
-    const serverTime = parseHttpDate(headers.get('Date'));
     return {
         kind: 'rejected',
         status,
         code: body?.code ?? 'UNAUTHORIZED',
         message: body?.message.trim() ?? '',
         attemptsRemaining: body?.attemptsRemaining ?? undefined,
-        retryAfterSeconds: parseRetryAfter(headers.get('Retry-After'), serverTime),
+        retryAfterSeconds,
         serverTime
     };
 }

@@ -5,7 +5,10 @@ import { isCalendarDate } from '@/util/calendarDate';
 // URL parsers resolve the path segments "." and ".." even when they are percent-encoded.
 const idSchema = v.pipe(v.string(), v.nonEmpty(), v.regex(/^(?!\.\.?$)/));
 const dateSchema = v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate, 'Invalid calendar date'));
-const dateTimeSchema = v.pipe(v.string(), v.isoTimestamp());
+// isoTimestamp alone accepts offsets such as `-03`, which Date.parse cannot read.
+const dateTimeSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/\d(Z|[+-]\d\d:?\d\d)$/));
+/** A value that is sent back in an HTTP header. */
+const headerValueSchema = v.pipe(v.string(), v.regex(/^[ -~]+$/));
 const integerSchema = v.pipe(v.number(), v.safeInteger());
 
 /** Accepts any string, and maps a value outside `knownStatuses` to `unknown`. */
@@ -34,10 +37,10 @@ export function createPageSchema<Item extends v.GenericSchema>(itemSchema: Item)
 
 export const databaseSchema = v.object({ id: idSchema, name: v.string() });
 
-export const companySchema = v.object({ id: idSchema, name: v.string(), taxId: v.string() });
+export const companySchema = v.object({ id: headerValueSchema, name: v.string(), taxId: v.string() });
 
 export const sessionSchema = v.object({
-    accessToken: v.pipe(v.string(), v.nonEmpty()),
+    accessToken: headerValueSchema,
     userId: idSchema,
     login: v.string(),
     name: v.string(),

@@ -1,0 +1,33 @@
+import { hasActionableStatus, type FinancialRecord, type RecordType } from '@/api/records';
+import type { Permission } from '@/constants/permissions';
+import { selectLatestRecord } from '@/redux/records/trackedRecordsSlice';
+import { selectCompanyId, selectHasPermission } from '@/redux/session/sessionSlice';
+import type { RootState } from '@/redux/types';
+import { selectUnconfirmedEntry } from './unconfirmedActionsSlice';
+
+const ACTION_PERMISSIONS: Record<RecordType, Permission> = {
+    spb: 'spb.approve',
+    pix: 'pix.pay',
+    settlement: 'settlement.cancel'
+};
+
+/**
+ * What a screen may offer for a record's financial action.
+ * `withheld`: the outcome of an earlier request is unknown. `none`: no permission, or the status allows no action.
+ */
+export type ActionAvailability = 'available' | 'sending' | 'withheld' | 'none';
+
+export function selectActionAvailability(state: RootState, record: FinancialRecord): ActionAvailability {
+    const phase = selectUnconfirmedEntry(state, record)?.phase;
+    if (phase === 'unconfirmed' || phase === 'notFound') {
+        return 'withheld';
+    }
+    const isAllowed =
+        selectHasPermission(state, ACTION_PERMISSIONS[record.recordType]) &&
+        record.companyId === selectCompanyId(state) &&
+        hasActionableStatus(selectLatestRecord(state, record));
+    if (!isAllowed) {
+        return 'none';
+    }
+    return phase === 'sending' ? 'sending' : 'available';
+}

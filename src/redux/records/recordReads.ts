@@ -1,0 +1,96 @@
+import type { ApiResult, ReadError } from '@/api/apiError';
+import { listRecords } from '@/api/recordEndpoints';
+import {
+    getRecordKey,
+    type FinancialRecord,
+    type RecordByType,
+    type RecordLocator,
+    type RecordPage,
+    type RecordQuery,
+    type RecordType
+} from '@/api/records';
+import { MAX_PERIOD_PAGE_COUNT, MAX_PERIOD_ROW_COUNT } from '@/constants/limits';
+import { reconcileMissingRecord, reconcileRecord } from '@/redux/financialActions/reconciliation';
+import { selectUnconfirmedEntry } from '@/redux/financialActions/unconfirmedActionsSlice';
+import { createSessionClient, SESSION_EXPIRED_RESULT, type SessionClient } from '@/redux/session/sessionClient';
+import type { AppThunk } from '@/redux/types';
+import { trackRecords, type Observation } from './trackedRecordsSlice';
+
+export interface ObservedPage<Item extends FinancialRecord = FinancialRecord> extends RecordPage<Item>, Observation {}
+
+/** Every read of records passes through here, so that any read updates tracked records and resolves unknown outcomes. */
+export function readRecordPage<Type extends RecordType>(
+    query: RecordQuery<Type>,
+    page: number,
+    sharedClient?: SessionClient | null
+): AppThunk<Promise<ApiResult<ObservedPage<RecordByType[Type]>>>> {
+    return async (dispatch, getState, { services, getNextSequence }) => {
+        const client = sharedClient ?? dispatch(createSessionClient());
+        if (!client) {
+            return SESSION_EXPIRED_RESULT;
+        }
+        const observation = { sequence: getNextSequence(), readAt: services.clock.getTime() };
+        const { data, error } = await client.send((connection) => listRecords(connection, query, page));
+        if (error) {
+            return { error };
+        }
+        const state = getState();
+        const records = data.items.filter(
+            (record) => getRecordKey(record) in state.trackedRecords || selectUnconfirmedEntry(state, record)
+        );
+        if (records.length > 0) {
+            dispatch(trackRecords({ ...observation, records }));
+            records.forEach((record) => dispatch(reconcileRecord(record, observation)));
+        }
+        return { data: { ...data, ...observation } };
+    };
+}
+
+/** Follows `nextPage` to the end, or until `shouldStop`. A row that shifts between pages is returned once. */
+export function readAllPages<Type extends RecordType>(
+    query: RecordQuery<Type>,
+    shouldStop?: (recordsById: ReadonlyMap<string, FinancialRecord>) => boolean
+): AppThunk<Promise<ApiResult<ObservedPage<RecordByType[Type]>, ReadError>>> {
+    return async (dispatch) => {
+        const client = dispatch(createSessionClient());
+        const recordsById = new Map<string, RecordByType[Type]>();
+        let firstPage: ObservedPage | undefined;
+        let page = 1;
+        while (page <= MAX_PERIOD_PAGE_COUNT) {
+            const { data, error } = await dispatch(readRecordPage(query, page, client));
+            if (error) {
+                return { error };
+            }
+            firstPage ??= data;
+            data.items.forEach((record) => recordsById.set(record.id, record));
+            if (recordsById.size > MAX_PERIOD_ROW_COUNT) {
+                break;
+            }
+            if (data.nextPage === null || shouldStop?.(recordsById)) {
+                return { data: { ...firstPage, items: [...recordsById.values()], nextPage: data.nextPage } };
+            }
+            page = data.nextPage;
+        }
+        return { error: { kind: 'tooManyRows' } };
+    };
+}
+
+/** The server has no single-record call, so this lists the record's date. `data` is null when the record is not there. */
+export function refetchRecord(locator: RecordLocator): AppThunk<Promise<ApiResult<FinancialRecord | null, ReadError>>> {
+    return async (dispatch) => {
+        const { recordType, companyId, id, date } = locator;
+        const query = { recordType, companyId, filters: { from: date, to: date } };
+        const { data, error } = await dispatch(readAllPages(query, (recordsById) => recordsById.has(id)));
+        if (error) {
+            return { error };
+        }
+        const { sequence, readAt } = data;
+        const record = data.items.find((item) => item.id === id);
+        if (record) {
+            dispatch(trackRecords({ sequence, readAt, records: [record] }));
+        } else {
+            dispatch(reconcileMissingRecord(locator, readAt));
+        }
+        return { data: record ?? null };
+    };
+}

@@ -1,0 +1,122 @@
+import { memo, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Animated from 'react-native-reanimated';
+
+import { TextButton } from '@/components/button/textButton';
+import { Card } from '@/components/card/card';
+import { Callout } from '@/components/feedback/callout';
+import { ProgressLabel } from '@/components/feedback/progressLabel';
+import { Header } from '@/components/header/header';
+import { SwitchRow } from '@/components/input/switchRow';
+import { useShakeAnimation } from '@/components/input/useShakeAnimation';
+import { Screen } from '@/components/layout/screen';
+import { ScreenScroll } from '@/components/layout/screenScroll';
+import { SplitRow } from '@/components/layout/splitRow';
+import { useWindowClass } from '@/components/layout/useWindowClass';
+import { useSheet } from '@/components/sheet/useSheet';
+import { AppText } from '@/components/text/appText';
+import { MAX_CODE_ATTEMPTS } from '@/constants/limits';
+import type { RouteParams } from '@/constants/routes';
+import { useAppSelector } from '@/redux/hooks';
+import { useServices } from '@/services/servicesContext';
+import { CodeHelpSheet } from './codeHelpSheet';
+import { CodeHintCallout } from './codeHintCallout';
+import { CodeInput } from './codeInput';
+import { StepIndicator } from './stepIndicator';
+import { useCodeVerification } from './useCodeVerification';
+import { applyCodeInput, parsePastedCode } from './verificationCode';
+
+const RememberDeviceCard = memo(function RememberDeviceCard(props: {
+    value: boolean;
+    isDisabled: boolean;
+    onValueChange: (value: boolean) => void;
+}) {
+    const { t } = useTranslation();
+    return (
+        <Card style={styles.rememberCard}>
+            <SwitchRow label={t('auth.code.remember')} description={t('auth.code.rememberHint')} {...props} />
+        </Card>
+    );
+});
+
+export function SecondFactorForm({ username, wasTrustRejected }: RouteParams['SecondFactor']) {
+    const { t } = useTranslation();
+    const { clipboard } = useServices();
+    const { isShort } = useWindowClass();
+    const helpSheet = useSheet();
+    const inputRef = useRef<TextInput>(null);
+    const [shouldRemember, setShouldRemember] = useState(false);
+    const { shakeStyle, startShake } = useShakeAnimation();
+    const { code, hint, attemptsRemaining, isVerifying, changeCode, resubmitCode } = useCodeVerification(
+        shouldRemember,
+        startShake
+    );
+
+    // The keyboard returns after the authenticator app, the help sheet and a rejected code.
+    const isAppActive = useAppSelector((state) => state.app.status === 'active');
+    const isInputVisible = useIsFocused() && isAppActive && !helpSheet.isMounted;
+    useEffect(() => {
+        if (isInputVisible) {
+            inputRef.current?.focus();
+        }
+    }, [isInputVisible, attemptsRemaining]);
+
+    async function pasteCode() {
+        changeCode(parsePastedCode(await clipboard.getText().catch(() => '')));
+    }
+
+    // On a short screen the instruction goes last, so that the switch and the cells fit above the keyboard.
+    const instruction = (
+        <AppText color="textSecondary" style={styles.instruction}>
+            {t('auth.code.instruction')} <AppText isBold>{username}</AppText>.
+        </AppText>
+    );
+
+    return (
+        <>
+            <Screen>
+                <Header title={t('auth.code.title')} trailing={isShort ? undefined : <StepIndicator />} />
+                <ScreenScroll>
+                    {!isShort && instruction}
+                    <RememberDeviceCard
+                        value={shouldRemember}
+                        isDisabled={isVerifying}
+                        onValueChange={setShouldRemember}
+                    />
+                    <Animated.View style={[styles.code, shakeStyle]}>
+                        <CodeInput
+                            ref={inputRef}
+                            code={code}
+                            onChangeText={(text) => changeCode(applyCodeInput(code, text))}
+                        />
+                    </Animated.View>
+                    {attemptsRemaining < MAX_CODE_ATTEMPTS && (
+                        <AppText aria-live="polite" variant="label" color="errorText" align="center">
+                            {t('auth.code.attemptsRemaining', { count: attemptsRemaining })}
+                        </AppText>
+                    )}
+                    <View style={styles.links}>
+                        <SplitRow>
+                            <TextButton icon="paste" label={t('auth.code.paste')} onPress={() => void pasteCode()} />
+                            <TextButton label={t('auth.help.title')} onPress={helpSheet.open} />
+                        </SplitRow>
+                    </View>
+                    {isVerifying && <ProgressLabel label={t('auth.code.verifying')} />}
+                    {hint && <CodeHintCallout hint={hint} onRetry={resubmitCode} />}
+                    {wasTrustRejected && <Callout tone="info" message={t('auth.code.trustRejected')} />}
+                    {isShort && instruction}
+                </ScreenScroll>
+            </Screen>
+            {helpSheet.isMounted && <CodeHelpSheet controller={helpSheet} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    instruction: { marginVertical: 4 },
+    rememberCard: { paddingVertical: 9 },
+    code: { marginTop: 4 },
+    links: { marginVertical: -8 }
+});

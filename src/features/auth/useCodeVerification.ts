@@ -1,0 +1,105 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ApiError, Rejection } from '@/api/apiError';
+import { formatApiError } from '@/api/errorMessages';
+import { MAX_CLOCK_SKEW_MS, MAX_CODE_ATTEMPTS, VERIFICATION_CODE_LENGTH } from '@/constants/limits';
+import type { NoticeType } from '@/constants/notices';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useAppDispatch } from '@/redux/hooks';
+import { showNotice } from '@/redux/notices/noticesSlice';
+import { cancelSecondFactor, verifySecondFactor } from '@/redux/session/signIn';
+import { useServices } from '@/services/servicesContext';
+import type { CodeHint } from './codeHintCallout';
+import { useRateLimit } from './useRateLimit';
+
+/** Submits each complete code once, counts the server's rejections, and returns to Login when the challenge is over. */
+export function useCodeVerification(shouldRemember: boolean, onCodeRejected: () => void) {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const { clock } = useServices();
+    const [code, setCode] = useState('');
+    const [hint, setHint] = useState<CodeHint>();
+    const [attemptsRemaining, setAttemptsRemaining] = useState(MAX_CODE_ATTEMPTS);
+    const [isVerifying, runVerification] = useExclusiveTask();
+    const { countdownText, applyRateLimit } = useRateLimit();
+
+    useEffect(
+        () => navigation.addListener('beforeRemove', () => dispatch(cancelSecondFactor())),
+        [dispatch, navigation]
+    );
+
+    function returnToLogin(type: NoticeType, reason: string) {
+        dispatch(showNotice(type, reason));
+        navigation.popTo('Login');
+    }
+
+    function handleRejectedCode({ code: errorCode, message, serverTime }: Rejection) {
+        setCode('');
+        setAttemptsRemaining(attemptsRemaining - 1);
+        if (attemptsRemaining === 1) {
+            returnToLogin('error', t('auth.code.tooManyAttempts'));
+            return;
+        }
+        dispatch(showNotice('error', message || t('auth.code.incorrect')));
+        onCodeRejected();
+        const skewMs = serverTime === undefined ? 0 : clock.getTime() - serverTime;
+        if (errorCode === 'CODE_ALREADY_USED') {
+            setHint({ kind: 'alreadyUsed' });
+        } else if (Math.abs(skewMs) > MAX_CLOCK_SKEW_MS) {
+            setHint({ kind: 'clockSkew', skewMs });
+        }
+    }
+
+    function handleError(error: ApiError) {
+        if (error.kind === 'rejected' && error.code === 'CHALLENGE_EXPIRED') {
+            returnToLogin('warning', t('auth.code.challengeExpired'));
+        } else if (error.kind === 'rejected' && error.status === 401) {
+            handleRejectedCode(error);
+        } else if (applyRateLimit(error)) {
+            setCode('');
+        } else {
+            dispatch(showNotice('error', formatApiError(t, error)));
+            setHint({ kind: 'notChecked' });
+        }
+    }
+
+    function submitCode(completeCode: string) {
+        runVerification(async () => {
+            setHint(undefined);
+            const { error } = await dispatch(verifySecondFactor(completeCode, shouldRemember));
+            if (error) {
+                handleError(error);
+            }
+        });
+    }
+
+    /** `nextCode` is null for pasted text that is not a code. */
+    function changeCode(nextCode: string | null) {
+        if (isVerifying || countdownText !== undefined || nextCode === code) {
+            return;
+        }
+        if (nextCode === null) {
+            setHint({ kind: 'notACode' });
+            return;
+        }
+        setCode(nextCode);
+        setHint(hint?.kind === 'clockSkew' ? hint : undefined);
+        if (nextCode.length === VERIFICATION_CODE_LENGTH) {
+            submitCode(nextCode);
+        }
+    }
+
+    const rateLimitHint: CodeHint | undefined =
+        countdownText === undefined ? undefined : { kind: 'rateLimited', countdownText };
+    return {
+        code,
+        hint: rateLimitHint ?? hint,
+        attemptsRemaining,
+        isVerifying,
+        changeCode,
+        resubmitCode: () => submitCode(code)
+    };
+}

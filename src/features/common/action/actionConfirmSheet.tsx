@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Rejection } from '@/api/apiError';
+import type { FinancialRecord } from '@/api/records';
+import { Callout } from '@/components/feedback/callout';
+import { Sheet } from '@/components/sheet/sheet';
+import { SheetButtons } from '@/components/sheet/sheetButtons';
+import type { SheetController } from '@/components/sheet/useSheet';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { getResultType } from '@/redux/financialActions/actionNotices';
+import type { ActionOutcome } from '@/redux/financialActions/sendFinancialAction';
+import { selectUnconfirmedEntry } from '@/redux/financialActions/unconfirmedActionsSlice';
+import { useAppSelector } from '@/redux/hooks';
+import { ConfirmationMessage } from './confirmationMessage';
+import { useConfirmation } from './useConfirmation';
+
+interface ActionConfirmSheetProps {
+    controller: SheetController;
+    /** The detail's record, which follows the sheet's own refetch. */
+    record: FinancialRecord;
+    title: string;
+    confirmLabel: string;
+    isDestructive?: boolean;
+    /** The receipt. */
+    children: ReactNode;
+    /** Stays fixed above the buttons, such as a keypad. */
+    input?: ReactNode;
+    isInputValid?: boolean;
+    /** Dispatches `runFinancialAction` for `record`. */
+    onConfirm: () => Promise<ActionOutcome>;
+    /** Keeps the sheet open after a rejection that the user can correct in it. */
+    isCorrectable?: (rejection: Rejection) => boolean;
+}
+
+/** The confirmation of an approval, a payment or a cancellation. After a success it returns to the list. */
+export function ActionConfirmSheet(props: ActionConfirmSheetProps) {
+    const {
+        controller,
+        record,
+        title,
+        confirmLabel,
+        isDestructive,
+        children,
+        input,
+        isInputValid = true,
+        onConfirm,
+        isCorrectable
+    } = props;
+    const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    const { formatTimestamp } = useDateFormat();
+    const [isSending, runSend] = useExclusiveTask();
+    const confirmation = useConfirmation(record);
+    const earlierEntry = useAppSelector((state) => selectUnconfirmedEntry(state, record));
+
+    async function sendAction() {
+        const outcome = await onConfirm();
+        if (outcome.kind === 'rejected' && isCorrectable?.(outcome.rejection)) {
+            return;
+        }
+        controller.close();
+        if (outcome.kind === 'accepted' && getResultType(outcome.record) === 'success' && navigation.isFocused()) {
+            navigation.goBack();
+        }
+    }
+
+    // The user's own action changes the status too, which needs no warning.
+    const status = isSending || controller.isClosing ? 'ready' : confirmation.status;
+    return (
+        <Sheet
+            controller={controller}
+            title={title}
+            isBusy={isSending}
+            footer={
+                <>
+                    {status !== 'ready' && <ConfirmationMessage confirmation={confirmation} record={record} />}
+                    {(status === 'ready' || status === 'loading') && input}
+                    <SheetButtons
+                        label={confirmLabel}
+                        variant={isDestructive ? 'dangerFilled' : 'primary'}
+                        isBusy={isSending}
+                        isDisabled={confirmation.status !== 'ready' || !isInputValid || controller.isClosing}
+                        onPress={() => runSend(sendAction)}
+                        onBack={controller.close}
+                    />
+                </>
+            }
+        >
+            {earlierEntry?.phase === 'retryable' && (
+                <Callout
+                    tone="warning"
+                    message={t('actions.earlierAttempt', { time: formatTimestamp(earlierEntry.action.sentAt) })}
+                />
+            )}
+            {children}
+        </Sheet>
+    );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/button/button';
+import { ScreenFooter } from '@/components/layout/screen';
+import type { RecordDetail } from '@/features/common/detail/useRecordDetail';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { selectActionAvailability } from '@/redux/financialActions/actionAvailability';
+import { checkActionStatus } from '@/redux/financialActions/statusCheck';
+import { useAppDispatch, useAppSelector } from '@/redux/hooks';
+
+/** The button that opens a record's confirmation, "Check status" while an outcome is unknown, or nothing. */
+export function RecordActionFooter({ detail, ...buttonProps }: ButtonProps & { detail: RecordDetail }) {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const [isChecking, runCheck] = useExclusiveTask();
+    const availability = useAppSelector((state) => selectActionAvailability(state, detail.record));
+
+    if (availability === 'none') {
+        return null;
+    }
+    return (
+        <ScreenFooter>
+            {availability === 'withheld' ? (
+                <Button
+                    label={t('actions.checkStatus')}
+                    icon="refresh"
+                    isBusy={isChecking}
+                    onPress={() => runCheck(() => dispatch(checkActionStatus(detail.record)))}
+                />
+            ) : (
+                <Button {...buttonProps} isDisabled={detail.status.isOffline} isBusy={availability === 'sending'} />
+            )}
+        </ScreenFooter>
+    );
+}

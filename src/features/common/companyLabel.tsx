@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { DrawerActions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Touchable } from '@/components/button/touchable';
+import { Icon } from '@/components/icon/icon';
+import { AppText } from '@/components/text/appText';
+import { layout } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCompany } from '@/hooks/useCompany';
+import { useAppSelector } from '@/redux/hooks';
+
+/** Names the company whose data a screen shows. */
+export function CompanyLabel({ companyId }: { companyId: string }) {
+    const company = useCompany(companyId);
+    return (
+        <View style={styles.row}>
+            <Icon name="company" size={15} color="textSecondary" />
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+                {company.name}
+            </AppText>
+        </View>
+    );
+}
+
+/** A company label that opens the drawer when there is another company to choose. */
+export function CompanySwitchButton({ companyId }: { companyId: string }) {
+    const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    const companyCount = useAppSelector((state) => state.session?.companies.length ?? 0);
+    if (companyCount < 2) {
+        return <CompanyLabel companyId={companyId} />;
+    }
+    return (
+        <Touchable
+            accessibilityHint={t('common.switchCompany')}
+            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+            style={styles.row}
+        >
+            <CompanyLabel companyId={companyId} />
+            <Icon name="chevronDown" size={15} color="textSecondary" />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: layout.minTargetSize,
+        maxWidth: '100%',
+        flexShrink: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6
+    }
+});

@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '@/components/button/chip';
+import { SearchField } from '@/components/input/searchField';
+import { useWindowClass } from '@/components/layout/useWindowClass';
+import { layout } from '@/constants/theme';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import type { RecordList } from './useRecordList';
+
+interface ListFilterBarProps {
+    list: Pick<RecordList, 'query' | 'canChangeFilters'>;
+    onOpenPeriod: () => void;
+    searchLabel: string;
+    searchText: string;
+    onChangeSearchText: (text: string) => void;
+    /** Further chips. */
+    children?: ReactNode;
+    /** Stays at the end of the bar while the search field is open too. */
+    trailing?: ReactNode;
+}
+
+/** The period and search chips. The search field takes their place while it is open. */
+export function ListFilterBar({
+    list,
+    onOpenPeriod,
+    searchLabel,
+    searchText,
+    onChangeSearchText,
+    children,
+    trailing
+}: ListFilterBarProps) {
+    const { t } = useTranslation();
+    const { formatRange } = useDateFormat();
+    const { isNarrow } = useWindowClass();
+    const [isSearchOpen, setIsSearchOpen] = useState(false);
+    const range = formatRange(list.query.filters);
+
+    if (isSearchOpen || searchText !== '') {
+        return (
+            <View style={styles.searchRow}>
+                <View style={styles.fill}>
+                    <SearchField
+                        label={searchLabel}
+                        value={searchText}
+                        onChangeText={onChangeSearchText}
+                        onClose={isSearchOpen ? () => setIsSearchOpen(false) : undefined}
+                    />
+                </View>
+                {trailing}
+            </View>
+        );
+    }
+    return (
+        <ChipRow>
+            <Chip
+                icon="calendar"
+                hasDropdown
+                label={range}
+                accessibilityLabel={t('lists.periodLabel', { range })}
+                isDisabled={!list.canChangeFilters}
+                onPress={onOpenPeriod}
+            />
+            <Chip
+                icon="search"
+                label={t('common.search')}
+                isLabelHidden={isNarrow && !!(trailing ?? children)}
+                onPress={() => setIsSearchOpen(true)}
+            />
+            {children}
+            {trailing && <View style={styles.trailing}>{trailing}</View>}
+        </ChipRow>
+    );
+}
+
+const styles = StyleSheet.create({
+    searchRow: { flexDirection: 'row', alignItems: 'center', gap: layout.gap, marginBottom: 2 },
+    fill: { flex: 1 },
+    trailing: { marginLeft: 'auto' }
+});

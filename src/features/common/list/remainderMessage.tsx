@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeApiError } from '@/api/errorMessages';
+import { Callout } from '@/components/feedback/callout';
+import { ProgressLabel } from '@/components/feedback/progressLabel';
+import type { Remainder } from './useRecordList';
+
+/** Says why the rows on screen are not the whole period. */
+export function RemainderMessage({ remainder }: { remainder: Remainder }) {
+    const { t } = useTranslation();
+    switch (remainder.status) {
+        case 'none':
+            return null;
+        case 'nextPage':
+            return <ProgressLabel label={t('lists.loadingMore')} />;
+        case 'searching':
+            return <ProgressLabel label={t('lists.searchingPeriod')} />;
+        case 'unavailable':
+            return <Callout tone="info" message={t('lists.snapshotIncomplete')} />;
+        case 'nextPageFailed':
+        case 'searchIncomplete':
+            return (
+                <Callout
+                    tone="warning"
+                    title={t(`lists.${remainder.status}`)}
+                    message={describeApiError(t, remainder.error).message}
+                    action={
+                        remainder.error.kind === 'tooManyRows'
+                            ? undefined
+                            : { label: t('common.tryAgain'), onPress: remainder.load }
+                    }
+                />
+            );
+    }
+}

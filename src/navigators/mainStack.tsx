@@ -1,0 +1,27 @@
+import { usePermission } from '@/hooks/usePermission';
+import { useAppSelector } from '@/redux/hooks';
+import { selectCompanyId } from '@/redux/session/sessionSlice';
+import { MenuScreen } from '@/screens/menuScreen';
+import { SettingsScreen } from '@/screens/settingsScreen';
+import { SpbDetailScreen } from '@/screens/spbDetailScreen';
+import { SpbListScreen } from '@/screens/spbListScreen';
+import { Stack, useStackOptions } from './stack';
+
+/** A route without permission does not exist. `navigationKey` closes a detail, and its sheet, on a company switch. */
+export function MainStack() {
+    const companyId = useAppSelector(selectCompanyId);
+    const canViewSpb = usePermission('spb.view');
+
+    return (
+        <Stack.Navigator screenOptions={useStackOptions()}>
+            <Stack.Screen name="Menu" component={MenuScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            {canViewSpb && (
+                <>
+                    <Stack.Screen name="SpbList" component={SpbListScreen} />
+                    <Stack.Screen name="SpbDetail" component={SpbDetailScreen} navigationKey={companyId} />
+                </>
+            )}
+        </Stack.Navigator>
+    );
+}

@@ -10,6 +10,7 @@ const ESM_PACKAGES = [
     'immer',
     'ky',
     'lucide-react-native',
+    'otpauth',
     'react-redux',
     'standard-navigation'
 ];
@@ -26,6 +27,7 @@ function createPlatformProject(platform, testMatch) {
         preset: '@react-native/jest-preset',
         haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
         resolver: 'react-native-reanimated/jest/resolver',
+        setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
         testMatch
     };
 }

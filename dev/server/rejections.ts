@@ -1,7 +1,7 @@
 const REJECTIONS = {
     INVALID_REQUEST: [400, 'The request is not valid.', 'A requisição não é válida.'],
-    INVALID_CREDENTIALS: [401, 'Wrong username or password.', 'Usuário ou senha incorretos.'],
-    INVALID_CODE: [401, 'Wrong code.', 'Código incorreto.'],
+    INVALID_CREDENTIALS: [401, 'Incorrect username or password', 'Usuário ou senha incorretos'],
+    INVALID_CODE: [401, 'Incorrect code', 'Código incorreto'],
     CODE_ALREADY_USED: [401, 'This code was already used.', 'Este código já foi usado.'],
     SESSION_EXPIRED: [401, 'Session expired.', 'Sessão expirada.'],
     FORBIDDEN: [403, 'Your profile does not allow this.', 'Seu perfil não permite esta operação.'],
@@ -12,10 +12,10 @@ const REJECTIONS = {
     INVALID_STATUS: [409, 'The current status does not allow this.', 'A situação atual não permite esta operação.'],
     RECORD_CHANGED: [409, 'The amount of this transfer has changed.', 'O valor desta transferência foi alterado.'],
     CHALLENGE_EXPIRED: [410, 'This sign-in has expired.', 'Esta tentativa de acesso expirou.'],
-    INVALID_PIN: [422, 'Wrong PIN.', 'PIN incorreto.'],
-    INVALID_PASSWORD: [422, 'Wrong password.', 'Senha incorreta.'],
+    INVALID_PIN: [422, 'Incorrect PIN', 'Senha de transação incorreta'],
+    INVALID_PASSWORD: [422, 'Incorrect password', 'Senha incorreta'],
     INVALID_REASON: [422, 'The reason must have 5 to 500 characters.', 'O motivo deve ter de 5 a 500 caracteres.'],
-    PIN_LOCKED: [423, 'Payments are locked after 3 wrong PINs.', 'Pagamentos bloqueados após 3 PINs incorretos.'],
+    PIN_LOCKED: [423, 'Payments are locked after 3 wrong PINs.', 'Pagamentos bloqueados após 3 senhas incorretas.'],
     RATE_LIMITED: [429, 'Too many attempts.', 'Muitas tentativas.']
 } satisfies Record<string, [status: number, english: string, portuguese: string]>;
 

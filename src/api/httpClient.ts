@@ -27,7 +27,9 @@ async function fetchResponse(connection: Connection, request: ApiRequest): Promi
         if (response.url !== '' && response.url !== url) {
             return { error: { kind: 'redirected', targetUrl: response.url } };
         }
-        return { data: { status: response.status, headers: response.headers, bodyText: await response.text() } };
+        // On Android `text()` keeps a UTF-8 byte order mark, which JSON.parse rejects.
+        const bodyText = (await response.text()).replace(/^\uFEFF/, '');
+        return { data: { status: response.status, headers: response.headers, bodyText } };
     } catch {
         return { error: { kind: abortController.signal.aborted ? 'timeout' : 'unreachable' } };
     } finally {

@@ -23,7 +23,7 @@ const request = {
 
 /** Resolves once the adapter has called `downloadFile`, with the functions that settle the library's job. */
 async function startDownload(jobId = 1) {
-    const job = { resolve: jest.fn<(result: FileSystem.DownloadResultT) => void>(), reject: jest.fn() };
+    const job = { resolve: jest.fn(), reject: jest.fn() };
     const promise = new Promise<FileSystem.DownloadResultT>((resolve, reject) => {
         job.resolve.mockImplementation(resolve);
         job.reject.mockImplementation(reject);

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { DATABASES } from '../../../dev/server/fixtures';
 import { generateTotpCode, TEST_LOGINS, type TestLogin } from '../../../dev/testLogins';
@@ -8,8 +9,8 @@ const TOTP_PERIOD_MS = 30_000;
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
-/** Drives the app by its English labels. The page's `baseURL` must be the preview's address. */
-export function createAppDriver(page: Page, getServerUrl: () => string) {
+/** Drives the app by its labels in the language of `t`. The page's `baseURL` must be the preview's address. */
+export function createAppDriver(page: Page, getServerUrl: () => string, t: TFunction) {
     const device = createDeviceDriver(page);
     const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
     const getField = (name: string | RegExp) => page.getByRole('textbox', { name, exact: true });
@@ -31,9 +32,9 @@ export function createAppDriver(page: Page, getServerUrl: () => string) {
     }
 
     async function submitCredentials({ username, password }: Pick<TestLogin, 'username' | 'password'>) {
-        await getField('Username').fill(username);
-        await getField('Password').fill(password);
-        await getButton('Sign in').click();
+        await getField(t('auth.username')).fill(username);
+        await getField(t('common.password')).fill(password);
+        await getButton(t('auth.signIn')).click();
     }
 
     return {
@@ -45,19 +46,19 @@ export function createAppDriver(page: Page, getServerUrl: () => string) {
         /** Goes from the first launch to Login. */
         async configureServer(database = DATABASES[0]) {
             await launch();
-            await getField('Server address').fill(getServerUrl());
-            await getButton('Find databases').click();
+            await getField(t('settings.serverAddress')).fill(getServerUrl());
+            await getButton(t('settings.findDatabases')).click();
             await page.getByRole('radio', { name: database.name }).click();
-            await getButton('Save').click();
-            await expect(getField('Username')).toBeVisible();
+            await getButton(t('settings.save')).click();
+            await expect(getField(t('auth.username'))).toBeVisible();
         },
         /** Goes from Login to the Menu. A login with a second factor must not have a remembered device. */
         async signIn(login: TestLogin = TEST_LOGINS.manager) {
             await submitCredentials(login);
             if (login.totpSecret) {
-                await getField('Verification code').fill(await generateUnusedTotpCode());
+                await getField(t('auth.code.label')).fill(await generateUnusedTotpCode());
             }
-            await expect(getButton('Open menu')).toBeVisible();
+            await expect(getButton(t('menu.openMenu'))).toBeVisible();
         }
     };
 }

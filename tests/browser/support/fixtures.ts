@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
+import { createI18n } from '@/i18n/i18n';
 import { startFakeServer, type FakeServer, type FakeServerOptions } from '../../../dev/fakeServer';
 import { serveBuiltPreview } from '../../../dev/preview/server/previewServer';
 import { createFakeClock, type FakeClock } from '../../../dev/standIns/fakeClock';
@@ -21,6 +23,8 @@ interface Fixtures {
     server: FakeServer;
     /** Starts another fake server, which `app.configureServer` then uses. */
     startServer: (options?: FakeServerOptions) => Promise<FakeServer>;
+    /** The app's translations for the browser's locale. */
+    t: TFunction;
     app: AppDriver;
     device: DeviceDriver;
 }
@@ -58,7 +62,9 @@ export const test = baseTest.extend<Fixtures>({
         expect(problems, 'page errors, console errors and console warnings').toEqual([]);
     },
 
-    app: ({ page, backend }, provide) => provide(createAppDriver(page, () => backend.servers[0].url)),
+    t: ({ locale }, provide) => provide(createI18n(locale === 'pt-BR' ? 'pt-BR' : 'en').t),
+
+    app: ({ page, backend, t }, provide) => provide(createAppDriver(page, () => backend.servers[0].url, t)),
 
     device: ({ page }, provide) => provide(createDeviceDriver(page))
 });

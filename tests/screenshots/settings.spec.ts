@@ -1,0 +1,83 @@
+import type { Fault } from '../../dev/fakeServer';
+import { DATABASES } from '../../dev/server/fixtures';
+import { LONG_NAME, test } from './fixtures';
+
+test('first run', async ({ app, server, page, t, capture }) => {
+    await app.launch();
+    await capture('settings-empty');
+    const addressField = app.getField(t('settings.serverAddress'));
+    const findButton = app.getButton(t('settings.findDatabases'));
+
+    await addressField.fill('http://erp.aurora.example');
+    await findButton.click();
+    await capture('settings-invalid-address');
+
+    const hold = server.holdRequests({ stage: 'request', count: 1 });
+    await addressField.fill(server.url);
+    await findButton.click();
+    await capture('settings-loading');
+    hold.release();
+    await page.getByRole('radio', { name: DATABASES[0].name }).click();
+    await capture('settings-databases');
+
+    const branches = Array.from({ length: 499 }, (_, index) => ({
+        id: `filial_${index + 1}`,
+        name: `Filial São João ${index + 1}`
+    }));
+    server.setDatabases([{ id: 'cooperativa', name: LONG_NAME }, ...branches]);
+    await findButton.click();
+    await app.getField(t('settings.searchDatabases')).fill('sao');
+    await page.getByRole('radio', { name: LONG_NAME }).click();
+    await capture('settings-search');
+});
+
+test('lookup failures', async ({ app, server, startServer, device, t, capture }) => {
+    const otherServer = await startServer({ basePath: '/finance' });
+    const faults: Record<string, Fault> = {
+        unreachable: { type: 'dropRequest' },
+        'web-page': { type: 'htmlPage' },
+        redirect: { type: 'redirect', location: `${otherServer.url}/databases` },
+        rejected: { type: 'customResponse', status: 403, body: '' },
+        'server-error': { type: 'serverError' },
+        'no-databases': { type: 'noDatabases' }
+    };
+    await app.launch();
+    await app.getField(t('settings.serverAddress')).fill(server.url);
+    for (const [name, fault] of Object.entries(faults)) {
+        server.addFault({ ...fault, count: 1 });
+        await app.getButton(t('settings.findDatabases')).click();
+        await capture(`settings-failure-${name}`);
+    }
+    await device.setAirplaneMode(true);
+    await app.getButton(t('settings.findDatabases')).click();
+    await capture('settings-failure-offline');
+});
+
+test('saved config', async ({ app, device, page, t, capture }) => {
+    await app.configureServer();
+    await app.getButton(t('settings.title')).click();
+    await capture('settings-saved');
+    const backButton = page.getByRole('dialog').getByRole('button', { name: t('common.back') });
+
+    await app.getButton(t('settings.share.title')).click();
+    await capture('settings-share');
+    await backButton.click();
+
+    await app.getButton(t('settings.language')).click();
+    await capture('settings-language');
+    await app.getButton(t('common.done')).click();
+
+    await app.getButton(t('settings.findDatabases')).click();
+    await page.getByRole('radio', { name: DATABASES[1].name }).click();
+    await app.getButton(t('settings.save')).click();
+    await capture('settings-change');
+
+    await device.setStorageFailure('storage', { operation: 'write' });
+    await app.getButton(t('settings.change.confirm')).click();
+    await capture('settings-write-failure');
+    await page.getByRole('alert').click();
+    await backButton.click();
+
+    await device.openLink('rubrica://setup?url=https%3A%2F%2Ffinanceiro.aurora.example%2Fapi&database=aurora_prod');
+    await capture('settings-link');
+});

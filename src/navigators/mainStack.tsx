@@ -2,6 +2,8 @@ import { usePermission } from '@/hooks/usePermission';
 import { useAppSelector } from '@/redux/hooks';
 import { selectCompanyId } from '@/redux/session/sessionSlice';
 import { MenuScreen } from '@/screens/menuScreen';
+import { PixDetailScreen } from '@/screens/pixDetailScreen';
+import { PixListScreen } from '@/screens/pixListScreen';
 import { SettingsScreen } from '@/screens/settingsScreen';
 import { SpbDetailScreen } from '@/screens/spbDetailScreen';
 import { SpbListScreen } from '@/screens/spbListScreen';
@@ -11,6 +13,7 @@ import { Stack, useStackOptions } from './stack';
 export function MainStack() {
     const companyId = useAppSelector(selectCompanyId);
     const canViewSpb = usePermission('spb.view');
+    const canViewPix = usePermission('pix.view');
 
     return (
         <Stack.Navigator screenOptions={useStackOptions()}>
@@ -20,6 +23,12 @@ export function MainStack() {
                 <>
                     <Stack.Screen name="SpbList" component={SpbListScreen} />
                     <Stack.Screen name="SpbDetail" component={SpbDetailScreen} navigationKey={companyId} />
+                </>
+            )}
+            {canViewPix && (
+                <>
+                    <Stack.Screen name="PixList" component={PixListScreen} />
+                    <Stack.Screen name="PixDetail" component={PixDetailScreen} navigationKey={companyId} />
                 </>
             )}
         </Stack.Navigator>

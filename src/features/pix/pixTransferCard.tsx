@@ -1,0 +1,25 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PixTransfer } from '@/api/schemas';
+import { RecordCard } from '@/features/common/list/recordCard';
+import type { RecordRowProps } from '@/features/common/list/recordListContent';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useLatestRecord } from '@/hooks/useLatestRecord';
+import { joinDetails } from '@/util/text';
+import { formatPixKey } from './pixKey';
+
+export const PixTransferCard = memo(function PixTransferCard({ record, onOpen }: RecordRowProps<PixTransfer>) {
+    const { t } = useTranslation();
+    const { formatTimestamp } = useDateFormat();
+    const transfer = useLatestRecord(record);
+    const { type, text, listText = text } = formatPixKey(transfer.pixKey);
+    return (
+        <RecordCard
+            record={transfer}
+            details={joinDetails(type && t(`pix.keyTypes.${type}`), listText)}
+            note={transfer.lastSyncAt ? t('pix.syncedAt', { time: formatTimestamp(transfer.lastSyncAt) }) : undefined}
+            onPress={() => onOpen(transfer)}
+        />
+    );
+});

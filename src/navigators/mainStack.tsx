@@ -5,6 +5,8 @@ import { MenuScreen } from '@/screens/menuScreen';
 import { PixDetailScreen } from '@/screens/pixDetailScreen';
 import { PixListScreen } from '@/screens/pixListScreen';
 import { SettingsScreen } from '@/screens/settingsScreen';
+import { SettlementDetailScreen } from '@/screens/settlementDetailScreen';
+import { SettlementListScreen } from '@/screens/settlementListScreen';
 import { SpbDetailScreen } from '@/screens/spbDetailScreen';
 import { SpbListScreen } from '@/screens/spbListScreen';
 import { Stack, useStackOptions } from './stack';
@@ -14,6 +16,7 @@ export function MainStack() {
     const companyId = useAppSelector(selectCompanyId);
     const canViewSpb = usePermission('spb.view');
     const canViewPix = usePermission('pix.view');
+    const canViewSettlements = usePermission('settlement.view');
 
     return (
         <Stack.Navigator screenOptions={useStackOptions()}>
@@ -29,6 +32,16 @@ export function MainStack() {
                 <>
                     <Stack.Screen name="PixList" component={PixListScreen} />
                     <Stack.Screen name="PixDetail" component={PixDetailScreen} navigationKey={companyId} />
+                </>
+            )}
+            {canViewSettlements && (
+                <>
+                    <Stack.Screen name="SettlementList" component={SettlementListScreen} />
+                    <Stack.Screen
+                        name="SettlementDetail"
+                        component={SettlementDetailScreen}
+                        navigationKey={companyId}
+                    />
                 </>
             )}
         </Stack.Navigator>

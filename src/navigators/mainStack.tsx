@@ -9,6 +9,7 @@ import { SettlementDetailScreen } from '@/screens/settlementDetailScreen';
 import { SettlementListScreen } from '@/screens/settlementListScreen';
 import { SpbDetailScreen } from '@/screens/spbDetailScreen';
 import { SpbListScreen } from '@/screens/spbListScreen';
+import { TokensScreen } from '@/screens/tokensScreen';
 import { Stack, useStackOptions } from './stack';
 
 /** A route without permission does not exist. `navigationKey` closes a detail, and its sheet, on a company switch. */
@@ -17,6 +18,7 @@ export function MainStack() {
     const canViewSpb = usePermission('spb.view');
     const canViewPix = usePermission('pix.view');
     const canViewSettlements = usePermission('settlement.view');
+    const canManageTokens = usePermission('tokens.manage');
 
     return (
         <Stack.Navigator screenOptions={useStackOptions()}>
@@ -44,6 +46,7 @@ export function MainStack() {
                     />
                 </>
             )}
+            {canManageTokens && <Stack.Screen name="Tokens" component={TokensScreen} />}
         </Stack.Navigator>
     );
 }

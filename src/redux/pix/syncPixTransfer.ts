@@ -12,7 +12,7 @@ import {
     showRecordNotice
 } from '@/redux/financialActions/actionNotices';
 import { refreshRecordLists } from '@/redux/records/listRefresh';
-import { refetchRecord } from '@/redux/records/recordReads';
+import { refetchRecord } from '@/redux/records/recordRefetch';
 import { selectLatestRecord, trackRecords } from '@/redux/records/trackedRecordsSlice';
 import { sendAuthenticated } from '@/redux/session/sessionClient';
 import { selectCompanyId, selectHasPermission } from '@/redux/session/sessionSlice';

@@ -2,6 +2,7 @@ import { URL } from 'react-native-url-polyfill';
 
 import { MAX_SERVER_URL_LENGTH } from '@/constants/limits';
 import { removeInvisibleCharacters } from '@/util/text';
+import { cleanAddressText, findAddresses, isPartialAddress, TRAILING_PUNCTUATION } from './addressText';
 
 export type AddressError =
     | 'empty'
@@ -11,33 +12,23 @@ export type AddressError =
     | 'credentials'
     | 'nonAsciiHost'
     | 'multipleAddresses'
+    | 'wrappedLink'
+    | 'partialAddress'
     | 'invalid';
 
 type NormalizedAddress = { apiUrl: string; error?: undefined } | { apiUrl?: undefined; error: AddressError };
 
-const WORD_SEPARATORS = /[\s,;<>()"'`“”‘’«»]+/;
-/** Sentence punctuation, slashes, and the markers that chat apps use for bold and italics. */
-const TRAILING_PUNCTUATION = /[/.:!*_…]+$/;
-const LEADING_PUNCTUATION = /^[*_]+|^\/\//;
-/** `https:/host`, `https//host`, `https;//host` and `https: //host`. */
-const MISTYPED_SCHEME = /\b(https?)(?:[:;] ?\/+|\/\/+) ?/gi;
 /** A colon that is followed by a port does not end a scheme. */
 const SCHEME = /^([a-z][a-z\d+-]*):(?!\d+(?:\/|$))\/*/i;
-/** A word that has a scheme, a domain name or an IPv4 address. */
-const ADDRESS_LIKE = /:\/\/|^([^@/]+\.[a-z]{2,}|\d+(\.\d+){3})(:\d+)?(\/|$)/i;
-const HOSTNAME = /^[\w-]+(\.[\w-]+)*$/;
+const HOSTNAME = /^\w([\w-]*\w)?(\.\w([\w-]*\w)?)*$/;
+/** A misspelled scheme without its colon, which would be read as a one-word host: `htps//erp.example`. */
+const SCHEME_AS_HOST = /^h?t+p+s?$/;
+/** User information with a character that ends the host for a URL parser: `admin:12#4@host`, `DOMAIN\user@host`. */
+const DELIMITED_CREDENTIALS = /(^|\/\/)[^\s/=?#\\]+[?#\\][^\s/=]*@/;
+/** The host of each URL in a text, including a percent-encoded URL in a query. */
+const EMBEDDED_HOST = /https?(?::\/\/|%3A(?:%2F|\/){2})([\w.-]*[a-z\d])/gi;
 /** Characters that every HTTP stack sends unchanged, which the redirect check relies on. */
 const PORTABLE_PATH = /^([\w\-.~/:@$&+=!*]|%[\da-f]{2})*$/i;
-
-function splitIntoWords(input: string): string[] {
-    return removeInvisibleCharacters(input)
-        .replaceAll('\\', '/')
-        .replace(/[?#]\S*/g, '')
-        .replace(MISTYPED_SCHEME, ' $1://')
-        .split(WORD_SEPARATORS)
-        .map((word) => word.replace(LEADING_PUNCTUATION, '').replace(TRAILING_PUNCTUATION, ''))
-        .filter(Boolean);
-}
 
 function parseAddress(address: string): NormalizedAddress {
     const scheme = SCHEME.exec(address)?.[1]?.toLowerCase() ?? 'https';
@@ -53,7 +44,7 @@ function parseAddress(address: string): NormalizedAddress {
         return { error: 'nonAsciiHost' };
     }
     const url = URL.parse(`https://${location}`);
-    if (!url || /^https?$/.test(url.hostname)) {
+    if (!url || SCHEME_AS_HOST.test(url.hostname)) {
         return { error: 'invalid' };
     }
     // The parser reads `192.168.1.010` as octal and `8443` as an IPv4 address. A host that it rewrote is rejected.
@@ -67,20 +58,34 @@ function parseAddress(address: string): NormalizedAddress {
     return apiUrl.length > MAX_SERVER_URL_LENGTH ? { error: 'tooLong' } : { apiUrl };
 }
 
+/** A link checker such as Outlook's Safe Links puts the address in the query of a URL on its own host. */
+function isWrappedLink(text: string): boolean {
+    return new Set(Array.from(text.matchAll(EMBEDDED_HOST), ([, host]) => host?.toLowerCase())).size > 1;
+}
+
 /** Finds the one https address in typed or pasted text, and returns it without a query, fragment or trailing slash. */
 export function normalizeServerUrl(input: string): NormalizedAddress {
     if (input.length > MAX_SERVER_URL_LENGTH) {
         return { error: 'tooLong' };
     }
-    if (removeInvisibleCharacters(input).trim() === '') {
+    const visibleText = removeInvisibleCharacters(input).trim();
+    if (visibleText === '') {
         return { error: 'empty' };
     }
-    const words = splitIntoWords(input);
-    // A one-word intranet host cannot be told from prose, so it is accepted only on its own.
-    const addresses = words.length === 1 ? words : words.filter((word) => ADDRESS_LIKE.test(word));
-    const [result, ...otherResults] = addresses.map(parseAddress);
-    if (otherResults.some(({ apiUrl }) => apiUrl !== result?.apiUrl)) {
+    if (DELIMITED_CREDENTIALS.test(visibleText)) {
+        return { error: 'credentials' };
+    }
+    const text = cleanAddressText(visibleText);
+    const [address = '', ...otherAddresses] = findAddresses(text);
+    const result = parseAddress(address);
+    if (otherAddresses.some((otherAddress) => parseAddress(otherAddress).apiUrl !== result.apiUrl)) {
         return { error: 'multipleAddresses' };
     }
-    return result ?? { error: 'invalid' };
+    if (result.error) {
+        return result;
+    }
+    if (isWrappedLink(visibleText)) {
+        return { error: 'wrappedLink' };
+    }
+    return isPartialAddress(address, text) ? { error: 'partialAddress' } : result;
 }

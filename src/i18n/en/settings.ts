@@ -31,6 +31,9 @@ export const settings = {
         credentials: 'The address cannot contain a username or “@”. Enter only the server.',
         nonAsciiHost: 'The server’s name has an accent or a look-alike letter. Type it in plain letters.',
         multipleAddresses: 'This text has more than one address. Keep only the server’s.',
+        wrappedLink:
+            'This link goes through another site, such as an e-mail link checker. Type the server’s own address.',
+        partialAddress: 'The address looks split or cut short. Enter only the whole address, with no spaces.',
         invalid: 'This is not a valid address. It should look like https://finance.yourcompany.com.br.',
         invalidLink: 'This setup link is incomplete or has no secure address. Ask for a new one.'
     },

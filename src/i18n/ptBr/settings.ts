@@ -34,6 +34,9 @@ export const settings: typeof english = {
         credentials: 'O endereço não pode conter usuário nem “@”. Informe apenas o servidor.',
         nonAsciiHost: 'O nome do servidor tem acento ou uma letra que imita outra. Digite-o com letras simples.',
         multipleAddresses: 'Este texto tem mais de um endereço. Deixe apenas o do servidor.',
+        wrappedLink:
+            'Este link passa por outro site, como um verificador de links de e-mail. Digite o endereço do próprio servidor.',
+        partialAddress: 'O endereço parece dividido ou cortado. Informe apenas o endereço completo, sem espaços.',
         invalid: 'Este endereço não é válido. Ele deve ser como https://financeiro.suaempresa.com.br.',
         invalidLink: 'Este link de configuração está incompleto ou não tem um endereço seguro. Peça um novo.'
     },

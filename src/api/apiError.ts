@@ -45,3 +45,8 @@ export function isConnectionError(error: ReadError | undefined): boolean {
 export function isForbiddenError(error: ReadError | undefined): boolean {
     return error?.kind === 'rejected' && error.status === 403;
 }
+
+/** The record on the server is not in the state that the request assumed. */
+export function isConflict({ status }: Rejection): boolean {
+    return status === 409;
+}

@@ -13,7 +13,10 @@ export interface ButtonProps {
     icon?: IconName;
     isCompact?: boolean;
     isDisabled?: boolean;
+    /** The button's own action is running. */
     isBusy?: boolean;
+    /** Disabled until something else finishes loading. */
+    isLoading?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -25,21 +28,23 @@ export function Button({
     isCompact,
     isDisabled,
     isBusy,
+    isLoading,
     style
 }: ButtonProps) {
-    const isDimmed = isDisabled && !isBusy;
+    const hasSpinner = isBusy || isLoading;
+    const isDimmed = (isDisabled || isLoading) && !isBusy;
     const enabledColor = variant === 'danger' ? 'errorText' : 'text';
     const color = isDimmed ? 'textMuted' : enabledColor;
 
     return (
         <Touchable
             aria-label={label}
-            aria-busy={isBusy}
-            disabled={isDisabled || isBusy}
+            aria-busy={hasSpinner}
+            disabled={isDisabled || hasSpinner}
             onPress={() => onPress()}
             style={[styles.button, styles[variant], isCompact && styles.compact, isDimmed && styles.disabled, style]}
         >
-            {isBusy ? (
+            {hasSpinner ? (
                 <ActivityIndicator aria-hidden color={colors[color]} />
             ) : (
                 icon && <Icon name={icon} color={color} />

@@ -13,6 +13,7 @@ interface HeaderProps {
     title: string;
     /** Replaces the back button. */
     leading?: ReactNode;
+    /** Usually the company. On a short screen with a back button, it goes below the title. */
     trailing?: ReactNode;
     /** Shown below the title, inside the band: a subtitle or filters. */
     children?: ReactNode;
@@ -24,17 +25,21 @@ export function Header({ title, leading, trailing, children }: HeaderProps) {
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const { isShort } = useWindowClass();
+    const isStacked = isShort && leading === undefined;
 
     return (
         <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
             <View style={styles.navigationBar}>
                 {leading ?? <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />}
                 {isShort && (
-                    <AppText role="heading" variant="cardAmount" numberOfLines={2}>
-                        {title}
-                    </AppText>
+                    <View style={styles.compactTitle}>
+                        <AppText role="heading" variant="cardAmount" numberOfLines={2}>
+                            {title}
+                        </AppText>
+                        {isStacked && trailing}
+                    </View>
                 )}
-                {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+                {!isStacked && <View style={[styles.trailing, !isShort && styles.fill]}>{trailing}</View>}
             </View>
             {!isShort && (
                 <AppText role="heading" variant="title" style={styles.title}>
@@ -49,6 +54,8 @@ export function Header({ title, leading, trailing, children }: HeaderProps) {
 const styles = StyleSheet.create({
     header: { gap: 2, paddingHorizontal: layout.gutter, paddingBottom: 6, backgroundColor: colors.header },
     navigationBar: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: layout.gap },
-    trailing: { flex: 1, minWidth: 110, alignItems: 'flex-end' },
+    compactTitle: { flex: 1, alignItems: 'flex-start' },
+    trailing: { flexShrink: 1, alignItems: 'flex-end' },
+    fill: { flex: 1 },
     title: { marginTop: 2, marginBottom: 9 }
 });

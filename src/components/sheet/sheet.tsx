@@ -1,29 +1,35 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { useHardwareBack } from '@/components/layout/useHardwareBack';
-import { AppText } from '@/components/text/appText';
 import { ANIMATION_DURATION_MS, colors, layout } from '@/constants/theme';
 import { useOpenSheetRegistration } from './openSheets';
+import { SheetContent, type SheetContentProps } from './sheetContent';
 import type { SheetController } from './useSheet';
 
 const OPEN_ANIMATION = { duration: ANIMATION_DURATION_MS, dampingRatio: 1 };
 
-interface SheetProps {
+interface SheetFrameProps {
     controller: SheetController;
-    title: string;
+    label: string;
     /** While true, the backdrop, a swipe and Android's back button do not close the sheet. */
     isBusy?: boolean;
-    /** Scrolls when the sheet does not fit. */
     children: ReactNode;
-    /** Stays fixed below the content. */
-    footer: ReactNode;
 }
 
 /** A bottom sheet. Render it as a sibling after `Screen`, while `controller.isMounted`. */
-export function Sheet({ controller, title, isBusy = false, children, footer }: SheetProps) {
+export function Sheet({ controller, isBusy, ...contentProps }: Omit<SheetFrameProps, 'label'> & SheetContentProps) {
+    return (
+        <SheetFrame controller={controller} label={contentProps.title} isBusy={isBusy}>
+            <SheetContent {...contentProps} />
+        </SheetFrame>
+    );
+}
+
+/** For a sheet with several steps, each of which renders its own `SheetContent`. */
+export function SheetFrame({ controller, label, isBusy = false, children }: SheetFrameProps) {
     const { t } = useTranslation();
     const sheetRef = useRef<ActionSheetRef>(null);
     const { isClosing } = controller;
@@ -47,8 +53,6 @@ export function Sheet({ controller, title, isBusy = false, children, footer }: S
         }
     }, [isClosing]);
 
-    useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-
     return (
         <ActionSheet
             ref={sheetRef}
@@ -71,21 +75,11 @@ export function Sheet({ controller, title, isBusy = false, children, footer }: S
             <View
                 role="dialog"
                 aria-modal
-                aria-label={title}
+                aria-label={label}
                 onAccessibilityEscape={requestClose}
                 style={[styles.dialog, isClosing && styles.closing]}
             >
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    indicatorStyle="white"
-                    contentContainerStyle={styles.content}
-                >
-                    <AppText role="heading" variant="sheetTitle">
-                        {title}
-                    </AppText>
-                    {children}
-                </ScrollView>
-                <View style={styles.footer}>{footer}</View>
+                {children}
             </View>
         </ActionSheet>
     );
@@ -99,7 +93,5 @@ const styles = StyleSheet.create({
     },
     indicator: { width: 40, height: 4, marginTop: 10, marginBottom: 6, backgroundColor: colors.border },
     dialog: { flexShrink: 1 },
-    closing: { pointerEvents: 'none' },
-    content: { gap: layout.gap, paddingHorizontal: layout.gutter, paddingTop: 10 },
-    footer: { gap: layout.gap, paddingHorizontal: layout.gutter, paddingVertical: layout.gap }
+    closing: { pointerEvents: 'none' }
 });

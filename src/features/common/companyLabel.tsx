@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/components/button/touchable';
 import { Icon } from '@/components/icon/icon';
 import { AppText } from '@/components/text/appText';
-import { layout } from '@/constants/theme';
+import { layout, typography } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
 import { useAppSelector } from '@/redux/hooks';
+
+const TARGET_PADDING = (layout.minTargetSize - typography.caption.lineHeight) / 2;
 
 /** Names the company whose data a screen shows. */
 export function CompanyLabel({ companyId }: { companyId: string }) {
@@ -16,7 +18,7 @@ export function CompanyLabel({ companyId }: { companyId: string }) {
     return (
         <View style={styles.row}>
             <Icon name="company" size={15} color="textSecondary" />
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
                 {company.name}
             </AppText>
         </View>
@@ -35,7 +37,7 @@ export function CompanySwitchButton({ companyId }: { companyId: string }) {
         <Touchable
             accessibilityHint={t('common.switchCompany')}
             onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-            style={styles.row}
+            style={[styles.row, styles.button]}
         >
             <CompanyLabel companyId={companyId} />
             <Icon name="chevronDown" size={15} color="textSecondary" />
@@ -45,11 +47,12 @@ export function CompanySwitchButton({ companyId }: { companyId: string }) {
 
 const styles = StyleSheet.create({
     row: {
-        minHeight: layout.minTargetSize,
         maxWidth: '100%',
         flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 6
-    }
+    },
+    // The touch target extends beyond the line that the label occupies.
+    button: { paddingVertical: TARGET_PADDING, marginVertical: -TARGET_PADDING }
 });

@@ -8,20 +8,29 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGetAllRecordsQuery } from '@/redux/records/recordQueries';
 import { findDuplicate, getDuplicateRange } from './duplicates';
 
-export function DuplicateCallout({ duplicate }: { duplicate: SpbTransfer }) {
+export function useDuplicateMessage() {
     const { t } = useTranslation();
     const { formatDate } = useDateFormat();
-    const wasSent = duplicate.status === 'sent' || duplicate.status === 'completed';
-    const message = t(wasSent ? 'spb.duplicate.sent' : 'spb.duplicate.notSent', {
-        date: formatDate(duplicate.date, 'dayMonth'),
-        status: t(`statuses.spb.${duplicate.status}`).toLowerCase()
-    });
-    return <Callout tone="warning" title={t('spb.duplicate.title')} message={message} />;
+    return ({ date, status }: SpbTransfer) =>
+        t(status === 'sent' || status === 'completed' ? 'spb.duplicate.sent' : 'spb.duplicate.notSent', {
+            date: formatDate(date, 'dayMonth'),
+            status: t(`statuses.spb.${status}`).toLowerCase()
+        });
+}
+
+export function DuplicateCheckStatus({ hasFailed }: { hasFailed: boolean }) {
+    const { t } = useTranslation();
+    return hasFailed ? (
+        <Callout tone="info" message={t('spb.duplicate.failed')} />
+    ) : (
+        <ProgressLabel label={t('spb.duplicate.checking')} />
+    );
 }
 
 /** Warns of a possible duplicate and never blocks. With `showsProgress` it also says when the check has not finished. */
 export function DuplicateWarning({ transfer, showsProgress }: { transfer: SpbTransfer; showsProgress?: boolean }) {
     const { t } = useTranslation();
+    const describeDuplicate = useDuplicateMessage();
     const { currentData, isError } = useGetAllRecordsQuery({
         recordType: 'spb',
         companyId: transfer.companyId,
@@ -33,14 +42,7 @@ export function DuplicateWarning({ transfer, showsProgress }: { transfer: SpbTra
     );
 
     if (duplicate) {
-        return <DuplicateCallout duplicate={duplicate} />;
+        return <Callout tone="warning" title={t('spb.duplicate.title')} message={describeDuplicate(duplicate)} />;
     }
-    if (currentData || !showsProgress) {
-        return null;
-    }
-    return isError ? (
-        <Callout tone="info" message={t('spb.duplicate.failed')} />
-    ) : (
-        <ProgressLabel label={t('spb.duplicate.checking')} />
-    );
+    return showsProgress && !currentData && <DuplicateCheckStatus hasFailed={isError} />;
 }

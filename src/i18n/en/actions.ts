@@ -37,7 +37,6 @@ export const actions = {
     stillUnconfirmed: 'No change yet. If there is still none 2 minutes after it was sent, you can try again.',
     canRetry: 'The server shows no change. You can try again.',
     recordNotFound: 'The server no longer lists this record on its date. Check it in the finance system.',
-    checkingRecord: 'Checking with the server…',
     statusChanged: 'The status changed to “{{status}}”. There is nothing to confirm.',
     termsChanged: 'Changed since you opened it',
     previousAmount: 'The amount was {{amount}}.',

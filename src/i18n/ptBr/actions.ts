@@ -40,7 +40,6 @@ export const actions: typeof english = {
     stillUnconfirmed: 'Ainda sem mudança. Se continuar assim 2 minutos após o envio, você poderá tentar de novo.',
     canRetry: 'O servidor não mostra mudança. Você pode tentar de novo.',
     recordNotFound: 'O servidor não lista mais este registro na data dele. Confira no sistema financeiro.',
-    checkingRecord: 'Conferindo no servidor…',
     statusChanged: 'A situação mudou para “{{status}}”. Não há o que confirmar.',
     termsChanged: 'Houve alteração desde que você abriu',
     previousAmount: 'O valor era {{amount}}.',

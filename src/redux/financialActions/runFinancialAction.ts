@@ -1,26 +1,20 @@
-import type { Rejection } from '@/api/apiError';
+import { isConflict, type Rejection } from '@/api/apiError';
 import { formatApiError } from '@/api/errorMessages';
 import { getRecordLocator, type FinancialRecord } from '@/api/records';
 import { refreshRecordLists } from '@/redux/records/listRefresh';
-import { refetchRecord } from '@/redux/records/recordReads';
+import { refetchRecord } from '@/redux/records/recordRefetch';
 import { createSessionClient } from '@/redux/session/sessionClient';
 import type { AppThunk } from '@/redux/types';
 import { reportRecordStatus, showRecordNotice } from './actionNotices';
 import { sendFinancialAction, type ActionOutcome, type ActionRequest } from './sendFinancialAction';
-import { selectUnconfirmedEntry } from './unconfirmedActionsSlice';
 
-const HTTP_CONFLICT = 409;
-
-function reportRejection(record: FinancialRecord, rejection: Rejection): AppThunk {
-    return (dispatch, getState, { i18n: { t } }) => {
-        const isConflict = rejection.status === HTTP_CONFLICT;
-        // A conflict after an unconfirmed attempt may be caused by that attempt, so it is not shown as a failure.
-        const mayBeApplied =
-            rejection.code.startsWith('ALREADY_') || (isConflict && !!selectUnconfirmedEntry(getState(), record));
+function reportRejection(record: FinancialRecord, rejection: Rejection, mayBeApplied: boolean): AppThunk {
+    return (dispatch, _getState, { i18n: { t } }) => {
+        const type = mayBeApplied || rejection.code.startsWith('ALREADY_') ? 'warning' : 'error';
         const message =
             rejection.code === 'ALREADY_APPROVED' ? t('actions.alreadyApproved') : formatApiError(t, rejection);
-        dispatch(showRecordNotice(record, mayBeApplied ? 'warning' : 'error', message));
-        if (isConflict) {
+        dispatch(showRecordNotice(record, type, message));
+        if (isConflict(rejection)) {
             void dispatch(refetchRecord(getRecordLocator(record)));
             dispatch(refreshRecordLists(record));
         }
@@ -33,7 +27,7 @@ function reportOutcome(record: FinancialRecord, outcome: ActionOutcome): AppThun
             dispatch(reportRecordStatus(outcome.record, 'response'));
             dispatch(refreshRecordLists(record));
         } else if (outcome.kind === 'rejected') {
-            dispatch(reportRejection(record, outcome.rejection));
+            dispatch(reportRejection(record, outcome.rejection, outcome.mayBeApplied));
         } else if (outcome.kind === 'unconfirmed') {
             dispatch(showRecordNotice(record, 'warning', t('actions.outcomeUnknown')));
             void dispatch(refetchRecord(getRecordLocator(record)));

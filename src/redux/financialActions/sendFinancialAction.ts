@@ -1,4 +1,4 @@
-import type { ApiResult, Rejection } from '@/api/apiError';
+import { isConflict, type ApiResult, type Rejection } from '@/api/apiError';
 import { getRecordKey, getRecordLocator, hasSameTerms, type FinancialRecord } from '@/api/records';
 import type { Connection } from '@/api/request';
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
@@ -29,7 +29,8 @@ export type ActionRequest<Item extends FinancialRecord> = (
 export type ActionOutcome =
     /** A valid 2xx. The record's status tells whether the action succeeded. */
     | { kind: 'accepted'; record: FinancialRecord }
-    | { kind: 'rejected'; rejection: Rejection }
+    /** `mayBeApplied`: the conflict may be the effect of an earlier, unconfirmed attempt, so it is not a failure. */
+    | { kind: 'rejected'; rejection: Rejection; mayBeApplied: boolean }
     | { kind: 'sessionExpired' }
     | { kind: 'unconfirmed' }
     | { kind: 'notSent'; reason: 'locked' | 'unavailable' | 'storageFailure' };
@@ -101,8 +102,11 @@ export function sendFinancialAction<Item extends FinancialRecord>(
             return { kind: 'accepted', record: data };
         }
         if (error?.kind === 'rejected') {
-            await dispatch(releaseAction(action, earlierEntry));
-            return { kind: 'rejected', rejection: error };
+            const mayBeApplied = earlierEntry !== undefined && isConflict(error);
+            await dispatch(
+                releaseAction(action, mayBeApplied ? { ...earlierEntry, phase: 'unconfirmed' } : earlierEntry)
+            );
+            return { kind: 'rejected', rejection: error, mayBeApplied };
         }
         if (error?.kind === 'sessionExpired') {
             await dispatch(releaseAction(action, earlierEntry));

@@ -1,7 +1,7 @@
 import { formatApiError } from '@/api/errorMessages';
 import { getRecordLocator, type FinancialRecord } from '@/api/records';
 import { recordApi } from '@/redux/records/recordQueries';
-import { refetchRecord } from '@/redux/records/recordReads';
+import { refetchRecord } from '@/redux/records/recordRefetch';
 import type { AppThunk } from '@/redux/types';
 import { showRecordNotice } from './actionNotices';
 import { selectUnconfirmedEntry, selectVisibleUnconfirmedEntries } from './unconfirmedActionsSlice';

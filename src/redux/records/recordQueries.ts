@@ -3,7 +3,8 @@ import { saveRecordSnapshot } from '@/redux/offlineCache/recordSnapshots';
 import { serverApi } from '@/redux/serverApi';
 import type { AppDispatch } from '@/redux/types';
 import { settleToBoolean } from '@/util/promise';
-import { readAllPages, readRecordPage, refetchRecord, type ObservedPage } from './recordReads';
+import { readAllPages, readRecordPage, type ObservedPage } from './recordReads';
+import { refetchRecord } from './recordRefetch';
 
 export const recordApi = serverApi.injectEndpoints({
     endpoints: (build) => ({

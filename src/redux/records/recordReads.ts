@@ -4,13 +4,12 @@ import {
     getRecordKey,
     type FinancialRecord,
     type RecordByType,
-    type RecordLocator,
     type RecordPage,
     type RecordQuery,
     type RecordType
 } from '@/api/records';
 import { MAX_PERIOD_PAGE_COUNT, MAX_PERIOD_ROW_COUNT } from '@/constants/limits';
-import { reconcileMissingRecord, reconcileRecord } from '@/redux/financialActions/reconciliation';
+import { reconcileRecord } from '@/redux/financialActions/reconciliation';
 import { selectUnconfirmedEntry } from '@/redux/financialActions/unconfirmedActionsSlice';
 import { createSessionClient, SESSION_EXPIRED_RESULT, type SessionClient } from '@/redux/session/sessionClient';
 import type { AppThunk } from '@/redux/types';
@@ -72,25 +71,5 @@ export function readAllPages<Type extends RecordType>(
             page = data.nextPage;
         }
         return { error: { kind: 'tooManyRows' } };
-    };
-}
-
-/** The server has no single-record call, so this lists the record's date. `data` is null when the record is not there. */
-export function refetchRecord(locator: RecordLocator): AppThunk<Promise<ApiResult<FinancialRecord | null, ReadError>>> {
-    return async (dispatch) => {
-        const { recordType, companyId, id, date } = locator;
-        const query = { recordType, companyId, filters: { from: date, to: date } };
-        const { data, error } = await dispatch(readAllPages(query, (recordsById) => recordsById.has(id)));
-        if (error) {
-            return { error };
-        }
-        const { sequence, readAt } = data;
-        const record = data.items.find((item) => item.id === id);
-        if (record) {
-            dispatch(trackRecords({ sequence, readAt, records: [record] }));
-        } else {
-            dispatch(reconcileMissingRecord(locator, readAt));
-        }
-        return { data: record ?? null };
     };
 }

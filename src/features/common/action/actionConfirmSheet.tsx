@@ -69,6 +69,7 @@ export function ActionConfirmSheet(props: ActionConfirmSheetProps) {
 
     // The user's own action changes the status too, which needs no warning.
     const status = isSending || controller.isClosing ? 'ready' : confirmation.status;
+    const isBlocked = status !== 'ready' && status !== 'loading';
     return (
         <Sheet
             controller={controller}
@@ -76,12 +77,12 @@ export function ActionConfirmSheet(props: ActionConfirmSheetProps) {
             isBusy={isSending}
             footer={
                 <>
-                    {status !== 'ready' && <ConfirmationMessage confirmation={confirmation} record={record} />}
-                    {(status === 'ready' || status === 'loading') && input}
+                    {!isBlocked && input}
                     <SheetButtons
                         label={confirmLabel}
                         variant={isDestructive ? 'dangerFilled' : 'primary'}
                         isBusy={isSending}
+                        isLoading={status === 'loading'}
                         isDisabled={confirmation.status !== 'ready' || !isInputValid || controller.isClosing}
                         onPress={() => runSend(sendAction)}
                         onBack={controller.close}
@@ -89,6 +90,7 @@ export function ActionConfirmSheet(props: ActionConfirmSheetProps) {
                 </>
             }
         >
+            {isBlocked && <ConfirmationMessage confirmation={confirmation} record={record} />}
             {earlierEntry?.phase === 'retryable' && (
                 <Callout
                     tone="warning"

@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { describeApiError } from '@/api/errorMessages';
 import { getRecipientDetails, hasSameRecipient, type FinancialRecord } from '@/api/records';
 import { Callout } from '@/components/feedback/callout';
-import { ProgressLabel } from '@/components/feedback/progressLabel';
 import { getStatusLabel } from '@/redux/financialActions/actionNotices';
 import { formatAmount } from '@/util/amount';
 import { joinDetails } from '@/util/text';
+import { FailedReadMessage } from './failedReadMessage';
 import type { Confirmation } from './useConfirmation';
 
 export function describePreviousTerms(t: TFunction, record: FinancialRecord, previousRecord: FinancialRecord): string {
@@ -28,24 +27,16 @@ export function ConfirmationMessage({ confirmation, record }: { confirmation: Co
     const { t } = useTranslation();
     switch (confirmation.status) {
         case 'ready':
-            return null;
         case 'loading':
-            return <ProgressLabel label={t('actions.checkingRecord')} />;
+            return null;
         case 'offline':
-            return <Callout tone="warning" icon="wifiOff" message={t('actions.offline')} />;
+        case 'failed':
+            return <FailedReadMessage read={confirmation} />;
         case 'notFound':
             return <Callout tone="warning" message={t('actions.recordNotFound')} />;
         case 'statusChanged':
             return (
                 <Callout tone="warning" message={t('actions.statusChanged', { status: getStatusLabel(t, record) })} />
-            );
-        case 'failed':
-            return (
-                <Callout
-                    tone="error"
-                    {...describeApiError(t, confirmation.error)}
-                    action={{ label: t('common.tryAgain'), onPress: confirmation.retry }}
-                />
             );
         case 'termsChanged':
             return (

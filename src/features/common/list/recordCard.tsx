@@ -50,7 +50,7 @@ export function RecordCard({ record, details, note, selection, onPress, onLongPr
             )}
             <View style={styles.lines}>
                 <View style={styles.line}>
-                    <AppText isBold numberOfLines={isNarrow ? 2 : 1} style={styles.lead}>
+                    <AppText isBold numberOfLines={isNarrow ? 2 : 1} style={styles.name}>
                         {name}
                     </AppText>
                     <AppText variant="cardAmount">{amount}</AppText>
@@ -59,7 +59,12 @@ export function RecordCard({ record, details, note, selection, onPress, onLongPr
                     {details}
                 </AppText>
                 <View style={[styles.line, styles.lastLine]}>
-                    <AppText variant="small" color="textSecondary" numberOfLines={isNarrow ? 2 : 1} style={styles.lead}>
+                    <AppText
+                        variant="small"
+                        color="textSecondary"
+                        numberOfLines={isNarrow ? 2 : 1}
+                        style={styles.dateLine}
+                    >
                         {dateLine}
                     </AppText>
                     <Badge {...badge} />
@@ -76,5 +81,6 @@ const styles = StyleSheet.create({
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
     lastLine: { marginTop: 5 },
     // When less than this width is left, the amount or badge moves to its own line instead of being cut.
-    lead: { flexGrow: 1, flexBasis: 120 }
+    name: { flexGrow: 1, flexBasis: 120 },
+    dateLine: { flexGrow: 1, flexBasis: 80 }
 });

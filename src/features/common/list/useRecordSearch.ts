@@ -14,6 +14,9 @@ export function filterRecords<Item extends FinancialRecord>(
     searchText: string,
     getText: (record: Item) => string
 ): Item[] {
+    if (searchText.trim() === '') {
+        return records;
+    }
     const isMatch = createSearchMatcher(searchText);
     return records.filter((record) => {
         let recordText = searchTextCache.get(record);
@@ -38,7 +41,7 @@ export function useRecordSearch<Type extends RecordType>(
     const allRecords = allRecordsQuery.currentData?.items as RecordByType[Type][] | undefined;
     const candidates = allRecords ?? list.records;
     const records = useMemo(
-        () => (candidates && deferredText !== '' ? filterRecords(candidates, deferredText, getText) : candidates),
+        () => candidates && filterRecords(candidates, deferredText, getText),
         [candidates, deferredText, getText]
     );
     if (!needsAllRecords) {

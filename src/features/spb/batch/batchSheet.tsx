@@ -1,0 +1,65 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SpbTransfer } from '@/api/schemas';
+import { SheetFrame } from '@/components/sheet/sheet';
+import type { SheetController } from '@/components/sheet/useSheet';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { promptBiometrics } from '@/redux/app/biometricPrompt';
+import { approveBatch, type BatchResult } from '@/redux/batch/batchApproval';
+import { setSelection } from '@/redux/batch/selectionSlice';
+import { useAppDispatch, useAppSelector } from '@/redux/hooks';
+import { showNotice } from '@/redux/notices/noticesSlice';
+import { BatchProgress } from './batchProgress';
+import { BatchResults } from './batchResults';
+import { BatchReview } from './batchReview';
+
+type BatchStep =
+    | { name: 'review' }
+    | { name: 'progress'; finishedCount: number; count: number }
+    | { name: 'results'; results: BatchResult[] };
+
+/** Takes the selected transfers through review, sending and results in one sheet. */
+export function BatchSheet({ controller, companyId }: { controller: SheetController; companyId: string }) {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const [selection] = useState(useAppSelector((state) => state.selection) ?? []);
+    const [step, setStep] = useState<BatchStep>({ name: 'review' });
+    const [isBusy, runBatch] = useExclusiveTask();
+    const abortControllerRef = useRef<AbortController>(null);
+
+    // A batch never runs on without its Stop button.
+    useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+    async function approveTransfers(transfers: SpbTransfer[]) {
+        abortControllerRef.current = new AbortController();
+        const { signal } = abortControllerRef.current;
+        const count = transfers.length;
+        if ((await dispatch(promptBiometrics(t('batch.confirmTitle', { count })))) === 'failed') {
+            dispatch(showNotice('warning', t('batch.biometricsFailed')));
+            return;
+        }
+        const onProgress = (finishedCount: number) => setStep({ name: 'progress', finishedCount, count });
+        onProgress(0);
+        dispatch(setSelection(null));
+        setStep({ name: 'results', results: await dispatch(approveBatch(transfers, { signal, onProgress })) });
+    }
+
+    return (
+        <SheetFrame controller={controller} label={t('batch.title')} isBusy={isBusy}>
+            {step.name === 'review' && (
+                <BatchReview
+                    companyId={companyId}
+                    selection={selection}
+                    isBusy={isBusy}
+                    onConfirm={(transfers) => runBatch(() => approveTransfers(transfers))}
+                    onBack={controller.close}
+                />
+            )}
+            {step.name === 'progress' && <BatchProgress {...step} onStop={() => abortControllerRef.current?.abort()} />}
+            {step.name === 'results' && (
+                <BatchResults companyId={companyId} results={step.results} onDone={controller.close} />
+            )}
+        </SheetFrame>
+    );
+}

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { OpenSheetsProvider } from '@/components/sheet/openSheets';
 import { ErrorBoundary } from '@/features/shell/errorBoundary';
 import { NoticeHost } from '@/features/shell/noticeHost';
+import { PrivacyLayers } from '@/features/shell/privacyLayers';
 import { RecoveryScreen } from '@/features/shell/recoveryScreen';
 import { launchApp } from '@/redux/app/launch';
 import { startPlatformListeners } from '@/redux/app/platformListeners';
@@ -20,14 +21,16 @@ export function AppShell() {
     }, [dispatch]);
 
     return (
-        <OpenSheetsProvider>
-            <ErrorBoundary>
-                {launchStatus === 'ready' && <RootNavigator />}
-                {launchStatus === 'storageFailure' && (
-                    <RecoveryScreen cause="storage" onRetry={() => void dispatch(launchApp())} />
-                )}
-            </ErrorBoundary>
-            <NoticeHost />
-        </OpenSheetsProvider>
+        <PrivacyLayers>
+            <OpenSheetsProvider>
+                <ErrorBoundary>
+                    {launchStatus === 'ready' && <RootNavigator />}
+                    {launchStatus === 'storageFailure' && (
+                        <RecoveryScreen cause="storage" onRetry={() => void dispatch(launchApp())} />
+                    )}
+                </ErrorBoundary>
+                <NoticeHost />
+            </OpenSheetsProvider>
+        </PrivacyLayers>
     );
 }

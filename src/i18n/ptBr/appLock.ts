@@ -1,5 +1,11 @@
 import type { appLock as english } from '@/i18n/en/appLock';
 
 export const appLock: typeof english = {
-    unlock: 'Desbloquear'
+    title: 'Acesso protegido',
+    message: 'Use seu rosto ou sua digital para continuar.',
+    unavailable:
+        'A biometria está indisponível ou mudou neste celular desde que você entrou. Entre novamente com sua senha.',
+    prompt: 'Desbloquear o Rubrica',
+    unlock: 'Desbloquear',
+    signInAgain: 'Entrar novamente'
 };

@@ -5,33 +5,44 @@ import { clearSession, setSession } from '@/redux/session/sessionSlice';
 import type { RootState } from '@/redux/types';
 import { setAppStatus } from './appSlice';
 
-type AppLockState = { status: 'disabled' | 'unlocked' | 'locked' } | { status: 'background'; since: number };
+interface AppLockState {
+    status: 'disabled' | 'unlocked' | 'locked';
+    /** Recorded without a session too, because a sign-in can finish in the background. */
+    backgroundStartTime: number | null;
+}
+
+const initialState: AppLockState = { status: 'disabled', backgroundStartTime: null };
 
 const appLockSlice = createSlice({
     name: 'appLock',
-    initialState: (): AppLockState => ({ status: 'disabled' }),
+    initialState,
     reducers: {
-        releaseAppLock: (state): AppLockState => (state.status === 'locked' ? { status: 'unlocked' } : state)
+        releaseAppLock(state) {
+            if (state.status === 'locked') {
+                state.status = 'unlocked';
+            }
+        }
     },
     extraReducers: (builder) => {
         builder
-            .addCase(setSession, (_state, { payload: { session, isRestored } }) => {
-                if (!session.hasBiometrics) {
-                    return { status: 'disabled' };
-                }
-                return { status: isRestored ? 'locked' : 'unlocked' };
+            .addCase(setSession, (state, { payload: { session, isRestored } }) => {
+                const enabledStatus = isRestored ? 'locked' : 'unlocked';
+                state.status = session.hasBiometrics ? enabledStatus : 'disabled';
             })
-            .addCase(clearSession, () => ({ status: 'disabled' }))
+            .addCase(clearSession, (state) => {
+                state.status = 'disabled';
+            })
             .addCase(setAppStatus, (state, { payload: { status, time } }) => {
-                if (state.status === 'unlocked' && status === 'background') {
-                    return { status: 'background', since: time };
-                }
-                if (state.status === 'background' && status === 'active') {
+                if (status === 'background') {
+                    state.backgroundStartTime ??= time;
+                } else if (status === 'active') {
+                    const elapsedMs = time - (state.backgroundStartTime ?? time);
+                    state.backgroundStartTime = null;
                     // A clock that was set back locks too.
-                    const elapsedMs = time - state.since;
-                    return { status: elapsedMs >= 0 && elapsedMs < APP_LOCK_TIMEOUT_MS ? 'unlocked' : 'locked' };
+                    if (state.status === 'unlocked' && (elapsedMs < 0 || elapsedMs >= APP_LOCK_TIMEOUT_MS)) {
+                        state.status = 'locked';
+                    }
                 }
-                return state;
             });
     }
 });

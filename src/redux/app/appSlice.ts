@@ -71,3 +71,8 @@ export const {
 
 export const selectIsConnected = (state: RootState) => state.app.isConnected;
 export const selectToday = (state: RootState) => state.app.today;
+
+/** A password manager makes the app `inactive`, so without a session only the background is covered. */
+export function selectIsPrivacyOverlayVisible({ app, session }: RootState): boolean {
+    return session ? app.isPrivacyOverlayVisible : app.status === 'background';
+}

@@ -5,8 +5,10 @@ import { removeInvisibleCharacters } from '@/util/text';
 const MAX_FILE_NAME_BYTES = 150;
 const DEFAULT_BASE_NAME = 'anexo';
 
-/** Path and URL syntax, characters that Windows reserves, control characters and unpaired surrogates. */
-const UNSAFE_CHARACTERS = /["#%*/:<>?\\|]|[^ -~\u00A0-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
+/** Path and URL syntax, characters that Windows reserves, and control characters. */
+const UNSAFE_CHARACTERS = /["#%*/:<>?\\|]|[^ -~\u00A0-\uFFFD]/g;
+/** A surrogate pair, or else one unpaired surrogate. Babel's translation of the `u` flag misses some of the latter. */
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 /** Requires a letter, so that the end of "NF 12.345" is not an extension. */
 const EXTENSION_PATTERN = /\.((?=\d*[a-z])[a-z\d]{2,7})$/i;
 
@@ -46,6 +48,7 @@ export function describeAttachmentFile(attachment: Pick<Attachment, 'fileName' |
     const mimeType =
         /^[\w.+-]+\/[\w.+-]+/.exec(attachment.mimeType.trim().toLowerCase())?.[0] ?? 'application/octet-stream';
     const safeName = removeInvisibleCharacters(attachment.fileName)
+        .replace(SURROGATES, '$1')
         .replace(UNSAFE_CHARACTERS, ' ')
         .normalize('NFC')
         .replace(/\s+/g, ' ')

@@ -14,7 +14,9 @@ export function maskDateInput(input: string): string {
     const text = removeInvisibleCharacters(input)
         .trim()
         .replace(/^(\d{4})[-/.](\d\d?)[-/.](\d\d?).*/, '$3/$2/$1')
-        .replace(/[-. ]/g, '/');
+        .replace(/\s*[-./]\s*|\s+/g, '/')
+        // Drops a time that follows the date.
+        .replace(/^(\d+\/\d+\/\d+)\/.*/, '$1');
     // Text that already has the date's shape is kept, so that editing one part does not shift the others.
     if (/^\d{0,2}(\/\d{0,2}(\/\d{0,4})?)?$/.test(text)) {
         return text;

@@ -33,7 +33,8 @@ export function mergeFirstPage({ pages, pageParams }: RecordPages, firstPage: Ob
     }
 
     // Added rows pushed these off the first page, and the loaded second page does not have them.
-    const displacedItems = previousItems.slice(lastOverlapIndex + 1);
+    const reachesSecondPage = pages[1]?.items.some(({ id }) => id === items.at(-1)?.id);
+    const displacedItems = reachesSecondPage ? [] : previousItems.slice(lastOverlapIndex + 1);
     // Removed rows pull unread ones onto the last loaded page, so paging resumes with that page.
     const nextPage = lastPage.nextPage === null ? null : (pageParams.at(-1) ?? null);
     return {

@@ -12,7 +12,7 @@ async function performSystemBack() {
     if (Platform.OS === 'android') {
         act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     } else {
-        fireEvent(screen.getByText('Approve this transfer?'), 'accessibilityEscape');
+        fireEvent(screen.getByLabelText('Approve this transfer?'), 'accessibilityEscape');
     }
     await advanceTimers(CLOSE_ANIMATION_TIMEOUT_MS);
 }

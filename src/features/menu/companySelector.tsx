@@ -24,8 +24,9 @@ function createEntries(companies: Company[]) {
     const names = companies.map(({ name }) => name);
     return companies.map((company) => ({
         company,
-        searchText: normalizeSearchText(
-            `${company.name} ${company.taxId.replace(/\W/g, '')} ${formatTaxId(company.taxId)}`
+        // Matched separately, so that "filial 19" does not find every branch with 19 in its CNPJ.
+        searchTexts: [company.name, company.taxId.replace(/\W/g, ''), formatTaxId(company.taxId)].map(
+            normalizeSearchText
         ),
         // Branches of one company share its name and differ only in their CNPJ.
         hasDuplicateName: names.indexOf(company.name) !== names.lastIndexOf(company.name)
@@ -55,7 +56,7 @@ export function CompanySelector({ companies, header, onSelect }: CompanySelector
     const entries = useMemo(() => createEntries(companies), [companies]);
     const matches = useMemo(() => {
         const isMatch = createSearchMatcher(searchText);
-        return entries.filter((entry) => isMatch(entry.searchText));
+        return entries.filter((entry) => entry.searchTexts.some(isMatch));
     }, [entries, searchText]);
 
     const isLongList = companies.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;

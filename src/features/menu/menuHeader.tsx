@@ -47,7 +47,7 @@ export function MenuHeader({ areAmountsHidden, onToggleAmounts }: MenuHeaderProp
     );
 
     return (
-        <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
+        <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
             <IconButton icon="menu" label={t('menu.openMenu')} onPress={openDrawer} />
             {canSwitchCompany ? (
                 <Touchable accessibilityHint={t('common.switchCompany')} onPress={openDrawer} style={styles.title}>
@@ -70,7 +70,7 @@ export function MenuHeader({ areAmountsHidden, onToggleAmounts }: MenuHeaderProp
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: layout.gutter, paddingBottom: 4 },
+    header: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: layout.gutter, paddingBottom: 8 },
     title: { flex: 1, minHeight: layout.minTargetSize, justifyContent: 'center' },
     name: { flexDirection: 'row', alignItems: 'center', gap: 4 }
 });

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { TouchableCard } from '@/components/card/card';
@@ -11,54 +12,56 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { HiddenAmount } from './hiddenAmount';
 import type { MenuModule } from './useMenuModules';
 
+/** In a narrower window, "12 pendentes" does not fit beside the icon of a half-width tile. */
+const MIN_WINDOW_WIDTH_FOR_BADGE_LABEL = 390;
+
 function ModuleTile({
     title,
     icon,
     routeName,
-    badgeLabel,
+    pendingCount,
     caption,
     isFullWidth
 }: MenuModule & { isFullWidth: boolean }) {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
-    const badge = badgeLabel !== undefined && <Badge label={badgeLabel} color="warning" />;
-    const labels = (
-        <View style={styles.labels}>
-            <AppText isBold>{title}</AppText>
-            {caption === null ? (
-                <HiddenAmount variant="caption" color="textMuted" />
-            ) : (
-                <AppText variant="caption" color="textMuted">
-                    {caption}
-                </AppText>
+    const { width, fontScale } = useWindowDimensions();
+    const countLabel = pendingCount === undefined ? undefined : t('menu.pendingCount', { count: pendingCount });
+    const isBadgeCompact = !isFullWidth && width / fontScale < MIN_WINDOW_WIDTH_FOR_BADGE_LABEL;
+
+    const renderWithBadge = (element: ReactNode) => (
+        <View style={styles.badgeRow}>
+            {element}
+            {countLabel !== undefined && (
+                <Badge
+                    label={isBadgeCompact ? String(pendingCount) : countLabel}
+                    icon={isBadgeCompact ? 'clock' : undefined}
+                    color="warning"
+                />
             )}
         </View>
     );
+    const iconTile = <IconTile name={icon} />;
+    const titleText = <AppText isBold>{title}</AppText>;
 
     return (
         <TouchableCard
             aria-label={title}
-            accessibilityHint={[badgeLabel, caption ?? t('menu.amountHidden')].filter(Boolean).join(', ')}
+            accessibilityHint={[countLabel, caption ?? t('menu.amountHidden')].filter(Boolean).join(', ')}
             onPress={() => navigation.navigate(routeName)}
             style={isFullWidth ? styles.fullTile : styles.halfTile}
         >
-            {isFullWidth ? (
-                <>
-                    <IconTile name={icon} />
-                    <View style={[styles.badgeRow, styles.fullTileContent]}>
-                        {labels}
-                        {badge}
-                    </View>
-                </>
-            ) : (
-                <>
-                    <View style={styles.badgeRow}>
-                        <IconTile name={icon} />
-                        {badge}
-                    </View>
-                    {labels}
-                </>
-            )}
+            {isFullWidth ? iconTile : renderWithBadge(iconTile)}
+            <View style={isFullWidth && styles.fill}>
+                {isFullWidth ? renderWithBadge(titleText) : titleText}
+                {caption === null ? (
+                    <HiddenAmount variant="caption" color="textMuted" />
+                ) : (
+                    <AppText variant="caption" color="textMuted">
+                        {caption}
+                    </AppText>
+                )}
+            </View>
         </TouchableCard>
     );
 }
@@ -87,13 +90,13 @@ const styles = StyleSheet.create({
         paddingVertical: 15
     },
     fullTile: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: layout.gap },
-    fullTileContent: { flex: 1, alignItems: 'center' },
+    fill: { flex: 1 },
     badgeRow: {
+        minHeight: 24,
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'flex-start',
         justifyContent: 'space-between',
         gap: 4
-    },
-    labels: { maxWidth: '100%' }
+    }
 });

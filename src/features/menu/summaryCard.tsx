@@ -46,7 +46,7 @@ export function SummaryCard({ summary, status, areAmountsHidden }: SummaryCardPr
 const styles = StyleSheet.create({
     heading: { flexDirection: 'row', justifyContent: 'space-between' },
     // The height of the loaded total, so that the tiles do not move when it arrives.
-    body: { minHeight: 96, justifyContent: 'space-between', paddingTop: 2 },
+    body: { minHeight: 96, paddingTop: 2 },
     skeleton: { gap: 16, paddingTop: 7 },
     placeholder: { height: 6, borderRadius: layout.controlRadius, backgroundColor: getTint('text') },
     amountPlaceholder: { width: '62%', height: 34 },

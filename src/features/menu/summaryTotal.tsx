@@ -8,7 +8,7 @@ import { LargeAmount } from '@/components/text/largeAmount';
 import { colors, getTint, layout } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useAppSelector } from '@/redux/hooks';
-import { sumAmounts } from '@/util/amount';
+import { formatAmount, sumAmounts } from '@/util/amount';
 import { HiddenAmount } from './hiddenAmount';
 import { selectTransferTypes } from './transferTypes';
 import type { LoadedSummary } from './usePendingSummary';
@@ -30,7 +30,7 @@ export function SummaryTotal({ summary, areAmountsHidden }: { summary: LoadedSum
     if (summary.records.length === 0) {
         return (
             <>
-                <View style={styles.emptyTitle}>
+                <View style={styles.headline}>
                     <Icon name="circleCheck" size={26} color="accent" />
                     <AppText variant="title">{t('menu.nothingPending')}</AppText>
                 </View>
@@ -44,11 +44,18 @@ export function SummaryTotal({ summary, areAmountsHidden }: { summary: LoadedSum
     }
     return (
         <>
-            {areAmountsHidden ? (
-                <HiddenAmount variant="amount" />
-            ) : (
-                <LargeAmount amountCents={totalCents} affixColor="textOnPrimary" />
-            )}
+            <View
+                accessible
+                role="group"
+                aria-label={areAmountsHidden ? t('menu.amountHidden') : formatAmount(totalCents)}
+                style={styles.headline}
+            >
+                {areAmountsHidden ? (
+                    <HiddenAmount variant="amount" />
+                ) : (
+                    <LargeAmount amountCents={totalCents} affixColor="textOnPrimary" />
+                )}
+            </View>
             <View style={styles.bar}>
                 {modules.map(
                     ({ type, count, percent, backgroundColor }) =>
@@ -79,8 +86,8 @@ function Caption({ children }: { children: string }) {
 }
 
 const styles = StyleSheet.create({
-    emptyTitle: { minHeight: 42, flexDirection: 'row', alignItems: 'center', gap: 10 },
-    bar: { height: 6, flexDirection: 'row', gap: 3, marginTop: 16, marginBottom: 11 },
+    headline: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 10 },
+    bar: { height: 6, flexDirection: 'row', gap: 3, marginTop: 11, marginBottom: 11 },
     emptyBar: { borderRadius: layout.pillRadius, backgroundColor: getTint('text') },
     marker: { width: 6, height: 6, borderRadius: layout.pillRadius },
     legendItem: { flexDirection: 'row', alignItems: 'center', gap: 5 }

@@ -11,7 +11,7 @@ export interface MenuModule {
     title: string;
     /** Null for an amount that the user has hidden. */
     caption: string | null;
-    badgeLabel?: string;
+    pendingCount?: number;
 }
 
 /** The tiles that the user's permissions allow. */
@@ -21,7 +21,7 @@ export function useMenuModules(
 ): MenuModule[] {
     const { t } = useTranslation();
 
-    function describeSummary(summary: PendingSummary): Pick<MenuModule, 'caption' | 'badgeLabel'> {
+    function describeSummary(summary: PendingSummary): Pick<MenuModule, 'caption' | 'pendingCount'> {
         if (summary.status !== 'loaded') {
             return { caption: t(summary.status === 'loading' ? 'menu.counting' : 'menu.countUnavailable') };
         }
@@ -30,7 +30,7 @@ export function useMenuModules(
         }
         return {
             caption: areAmountsHidden ? null : formatAmount(sumAmounts(summary.records)),
-            badgeLabel: t('menu.pendingCount', { count: summary.records.length })
+            pendingCount: summary.records.length
         };
     }
 

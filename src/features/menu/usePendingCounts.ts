@@ -65,7 +65,7 @@ export function usePendingCounts(isDrawerOpen: boolean) {
 
     return {
         getCount: (companyId: string): PendingCount =>
-            counts.get(companyId) ?? (isConnected ? 'loading' : 'unavailable'),
+            isConnected ? (counts.get(companyId) ?? 'loading') : 'unavailable',
         requestCount: isEnabled ? requestCount : undefined
     };
 }

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createPixTransfer } from '../../dev/server/fixtures';
 import { TEST_LOGINS } from '../../dev/testLogins';
@@ -24,7 +24,7 @@ async function openPaymentSheet() {
 
 async function enterPin(pin: string) {
     for (const digit of pin) {
-        await pressButton(digit);
+        fireEvent.press(await screen.findByLabelText(digit));
     }
 }
 
@@ -100,7 +100,7 @@ test.each(['inactive', 'background'] as const)('the PIN is cleared when the app 
 });
 
 test('each wrong PIN is cleared, and the third closes the sheet and says whom to ask', async () => {
-    const { server } = await openPaymentSheet();
+    const { server, services } = await openPaymentSheet();
 
     for (const expectedHint of ['2 attempts left', '1 attempt left']) {
         await submitPin('1111');
@@ -113,6 +113,7 @@ test('each wrong PIN is cleared, and the third closes the sheet and says whom to
     await screen.findByRole('button', { name: 'Pay' });
     expect(screen.queryByText('Enter your transaction PIN')).toBeNull();
     expect(server.appliedActions).toEqual([]);
+    expect(services.haptics.triggeredTypes).toEqual(['error', 'error', 'error']);
 });
 
 test('a payment without a response stays unconfirmed across a restart and a new sign-in', async () => {

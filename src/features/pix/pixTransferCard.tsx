@@ -14,11 +14,12 @@ export const PixTransferCard = memo(function PixTransferCard({ record, onOpen }:
     const { formatTimestamp } = useDateFormat();
     const transfer = useLatestRecord(record);
     const { type, text, listText = text } = formatPixKey(transfer.pixKey);
+    const syncTime = transfer.lastSyncAt && formatTimestamp(transfer.lastSyncAt).replaceAll(' ', '\u00A0');
     return (
         <RecordCard
             record={transfer}
             details={joinDetails(type && t(`pix.keyTypes.${type}`), listText)}
-            note={transfer.lastSyncAt ? t('pix.syncedAt', { time: formatTimestamp(transfer.lastSyncAt) }) : undefined}
+            note={syncTime ? t('pix.syncedAt', { time: syncTime }) : undefined}
             onPress={() => onOpen(transfer)}
         />
     );

@@ -24,7 +24,7 @@ export const pix: typeof english = {
     neverSynced: 'Nunca',
     pay: 'Pagar',
     confirmTitle: 'Digite a senha de transação',
-    confirm: 'Confirmar pagamento',
+    confirm: 'Confirmar Pix',
     pin: {
         hint: 'De 4 a 6 dígitos',
         digitCount: 'Dígitos informados: {{digitCount}}',

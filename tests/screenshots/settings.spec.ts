@@ -1,6 +1,11 @@
 import type { Fault } from '../../dev/fakeServer';
 import { DATABASES } from '../../dev/server/fixtures';
-import { LONG_NAME, test } from './fixtures';
+import { expect, LONG_NAME, test } from './fixtures';
+
+const BRANCH_DATABASES = Array.from({ length: 499 }, (_, index) => ({
+    id: `filial_${index + 1}`,
+    name: `Filial São João ${index + 1}`
+}));
 
 test('first run', async ({ app, server, page, t, capture }) => {
     await app.launch();
@@ -20,15 +25,13 @@ test('first run', async ({ app, server, page, t, capture }) => {
     await page.getByRole('radio', { name: DATABASES[0].name }).click();
     await capture('settings-databases');
 
-    const branches = Array.from({ length: 499 }, (_, index) => ({
-        id: `filial_${index + 1}`,
-        name: `Filial São João ${index + 1}`
-    }));
-    server.setDatabases([{ id: 'cooperativa', name: LONG_NAME }, ...branches]);
+    server.setDatabases([{ id: 'cooperativa', name: LONG_NAME }, ...BRANCH_DATABASES]);
     await findButton.click();
     await app.getField(t('settings.searchDatabases')).fill('sao');
     await page.getByRole('radio', { name: LONG_NAME }).click();
     await capture('settings-search');
+    await app.getField(t('settings.searchDatabases')).fill('matriz');
+    await capture('settings-search-empty');
 });
 
 test('lookup failures', async ({ app, server, startServer, device, t, capture }) => {
@@ -80,4 +83,29 @@ test('saved config', async ({ app, device, page, t, capture }) => {
 
     await device.openLink('rubrica://setup?url=https%3A%2F%2Ffinanceiro.aurora.example%2Fapi&database=aurora_prod');
     await capture('settings-link');
+    await expect(app.getButton(t('settings.findDatabases'))).toBeInViewport({ ratio: 1 });
+});
+
+test('results below a saved config', async ({ app, server, page, t, capture }) => {
+    await app.configureServer();
+    await app.getButton(t('settings.title')).click();
+    const findButton = app.getButton(t('settings.findDatabases'));
+
+    server.addFault({ type: 'dropRequest', count: 1 });
+    await findButton.click();
+    await capture('settings-saved-failure');
+    await expect(findButton).toBeInViewport({ ratio: 1 });
+
+    server.setDatabases(BRANCH_DATABASES);
+    await findButton.click();
+    await capture('settings-saved-databases');
+    await expect(page.getByRole('radio').first()).toBeInViewport({ ratio: 1 });
+
+    await app.getField(t('settings.searchDatabases')).click();
+    await capture('settings-saved-search');
+    await expect(findButton).not.toBeInViewport();
+
+    await app.getField(t('settings.serverAddress')).fill(`rubrica://setup?url=${server.url}&database=aurora_2019`);
+    await findButton.click();
+    await capture('settings-link-database-missing');
 });

@@ -18,14 +18,15 @@ function classifyStatus(status: number, serverMessage: string): LookupFailure {
     return status === 404 || status === 405 ? { cause: 'notAnApi' } : { cause: 'rejected', serverMessage };
 }
 
-export function classifyLookupError(error: ApiError, isConnected: boolean): LookupFailure {
+export function classifyLookupError(error: ApiError, apiUrl: string, isConnected: boolean): LookupFailure {
     switch (error.kind) {
         case 'unreachable':
         case 'timeout':
             return { cause: isConnected ? error.kind : 'offline' };
         case 'redirected': {
-            const { apiUrl } = normalizeServerUrl(removeDatabasesPath(error.targetUrl));
-            return apiUrl ? { cause: 'redirected', url: apiUrl } : { cause: 'unusableRedirect' };
+            const url = removeDatabasesPath(normalizeServerUrl(error.targetUrl).apiUrl ?? apiUrl);
+            // Offering `apiUrl` itself, as after a redirect that only adds a slash, would repeat the failure.
+            return url === apiUrl ? { cause: 'unusableRedirect' } : { cause: 'redirected', url };
         }
         case 'rejected':
             return classifyStatus(error.status, error.message);

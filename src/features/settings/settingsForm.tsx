@@ -7,6 +7,8 @@ import { Callout } from '@/components/feedback/callout';
 import { Header } from '@/components/header/header';
 import { Logo } from '@/components/icon/logo';
 import { Screen, ScreenFooter } from '@/components/layout/screen';
+import { useIsKeyboardVisible } from '@/components/layout/useIsKeyboardVisible';
+import { useWindowClass } from '@/components/layout/useWindowClass';
 import { useSheet } from '@/components/sheet/useSheet';
 import { CardSkeleton } from '@/components/skeleton/cardSkeleton';
 import { AppText } from '@/components/text/appText';
@@ -29,6 +31,8 @@ export function SettingsForm({ setupLink }: { setupLink: string | undefined }) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
+    const { isShort } = useWindowClass();
+    const isKeyboardVisible = useIsKeyboardVisible();
     const serverConfig = useAppSelector(selectServerConfig);
     const { form, selectedDatabase, changeAddress, submitAddress, selectDatabase } = useServerForm(
         setupLink ?? serverConfig?.apiUrl ?? ''
@@ -38,6 +42,7 @@ export function SettingsForm({ setupLink }: { setupLink: string | undefined }) {
     const shareSheet = useSheet();
     const languageSheet = useSheet();
     const entries = form.lookup.status === 'loaded' ? form.lookup.entries : undefined;
+    const mayHideSelection = !!form.link || (entries?.length ?? 0) > MAX_OPTION_COUNT_WITHOUT_SEARCH;
 
     /** A saved change needs no navigation here: the root navigator starts over at Login. */
     function saveConfig(database: Database) {
@@ -61,7 +66,7 @@ export function SettingsForm({ setupLink }: { setupLink: string | undefined }) {
         <>
             <Screen>
                 <Header title={t('settings.title')} leading={serverConfig ? undefined : <Logo size={32} />}>
-                    {!serverConfig && (
+                    {!serverConfig && !isShort && (
                         <AppText color="textSecondary" style={styles.subtitle}>
                             {t('settings.subtitle')}
                         </AppText>
@@ -71,11 +76,10 @@ export function SettingsForm({ setupLink }: { setupLink: string | undefined }) {
                     entries={entries}
                     selectedDatabase={selectedDatabase}
                     onSelect={selectDatabase}
-                    header={
+                    header={serverConfig && <CurrentConfigCard serverConfig={serverConfig} onShare={shareSheet.open} />}
+                    shouldScrollToAddress={isShort && (form.lookup.status !== 'idle' || !!form.link)}
+                    addressSection={
                         <>
-                            {serverConfig && (
-                                <CurrentConfigCard serverConfig={serverConfig} onShare={shareSheet.open} />
-                            )}
                             <AddressSection form={form} onChange={changeAddress} onSubmit={submitAddress} />
                             {form.lookup.status === 'loading' && <CardSkeleton variant="option" />}
                             {entries && form.link && !selectedDatabase && (
@@ -88,19 +92,22 @@ export function SettingsForm({ setupLink }: { setupLink: string | undefined }) {
                     }
                     footer={<PreferenceRows onOpenLanguage={languageSheet.open} />}
                 />
-                <ScreenFooter>
-                    {selectedDatabase && entries && entries.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && (
-                        <AppText variant="caption" color="textMuted" align="center" numberOfLines={1}>
-                            {t('settings.selectedDatabase', { name: selectedDatabase.name })}
-                        </AppText>
-                    )}
-                    <Button
-                        label={t('settings.save')}
-                        isDisabled={!selectedDatabase}
-                        isBusy={isSaving}
-                        onPress={() => selectedDatabase && requestSave(selectedDatabase)}
-                    />
-                </ScreenFooter>
+                {/* Choosing a database closes the keyboard. Until then, the list needs the footer's height. */}
+                {!isKeyboardVisible && (
+                    <ScreenFooter>
+                        {selectedDatabase && mayHideSelection && (
+                            <AppText variant="caption" color="textMuted" align="center" numberOfLines={1}>
+                                {t('settings.selectedDatabase', { name: selectedDatabase.name })}
+                            </AppText>
+                        )}
+                        <Button
+                            label={t('settings.save')}
+                            isDisabled={!selectedDatabase}
+                            isBusy={isSaving}
+                            onPress={() => selectedDatabase && requestSave(selectedDatabase)}
+                        />
+                    </ScreenFooter>
+                )}
             </Screen>
             {changeSheet.isMounted && serverConfig && selectedDatabase && (
                 <ChangeConfigSheet

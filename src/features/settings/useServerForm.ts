@@ -1,11 +1,13 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useStore } from 'react-redux';
 
 import type { Database } from '@/api/schemas';
 import { selectIsConnected } from '@/redux/app/appSlice';
-import { useAppDispatch, useAppSelector } from '@/redux/hooks';
+import { useAppDispatch } from '@/redux/hooks';
 import type { DatabaseScope } from '@/redux/settings/settingsSlice';
 import { findDatabases } from '@/redux/settings/settingsThunks';
+import type { RootState } from '@/redux/types';
 import { createDatabaseEntries, type DatabaseEntry } from './databaseList';
 import { classifyLookupError, type LookupFailure } from './lookupFailure';
 import { normalizeServerUrl, type AddressError } from './serverUrl';
@@ -38,16 +40,16 @@ function createFormState(text: string): ServerFormState {
 /** The address, its database lookup and the choice. `initialText` is an address or a setup link. */
 export function useServerForm(initialText: string) {
     const dispatch = useAppDispatch();
-    const isConnected = useAppSelector(selectIsConnected);
+    const store = useStore<RootState>();
     const [form, setForm] = useState(() => createFormState(initialText));
-    const [selectedDatabase, selectDatabase] = useState<Database>();
+    const [selectedDatabase, setSelectedDatabase] = useState<Database>();
     const revisionRef = useRef(0);
 
     /** Clears the choice and makes any lookup in flight stale. */
     function replaceForm(nextForm: ServerFormState) {
         revisionRef.current += 1;
         setForm(nextForm);
-        selectDatabase(undefined);
+        setSelectedDatabase(undefined);
     }
 
     function changeAddress(text: string) {
@@ -77,14 +79,20 @@ export function useServerForm(initialText: string) {
             return;
         }
         if (error) {
-            setLookup({ status: 'failed', failure: classifyLookupError(error, isConnected) });
+            const isConnected = selectIsConnected(store.getState());
+            setLookup({ status: 'failed', failure: classifyLookupError(error, apiUrl, isConnected) });
         } else if (databases.length === 0) {
             setLookup({ status: 'failed', failure: { cause: 'noDatabases' } });
         } else {
             setLookup({ status: 'loaded', entries: createDatabaseEntries(databases) });
-            selectDatabase(databases.find(({ id }) => id === link?.databaseId));
+            setSelectedDatabase(databases.find(({ id }) => id === link?.databaseId));
         }
     }
+
+    const selectDatabase = useCallback((database: Database) => {
+        Keyboard.dismiss();
+        setSelectedDatabase(database);
+    }, []);
 
     return { form, selectedDatabase, changeAddress, submitAddress, selectDatabase };
 }

@@ -20,13 +20,11 @@ import { AppText } from '@/components/text/appText';
 import { MAX_CODE_ATTEMPTS } from '@/constants/limits';
 import type { RouteParams } from '@/constants/routes';
 import { useAppSelector } from '@/redux/hooks';
-import { useServices } from '@/services/servicesContext';
 import { CodeHelpSheet } from './codeHelpSheet';
 import { CodeHintCallout } from './codeHintCallout';
 import { CodeInput } from './codeInput';
 import { StepIndicator } from './stepIndicator';
 import { useCodeVerification } from './useCodeVerification';
-import { applyCodeInput, parsePastedCode } from './verificationCode';
 
 const RememberDeviceCard = memo(function RememberDeviceCard(props: {
     value: boolean;
@@ -43,13 +41,12 @@ const RememberDeviceCard = memo(function RememberDeviceCard(props: {
 
 export function SecondFactorForm({ username, wasTrustRejected }: RouteParams['SecondFactor']) {
     const { t } = useTranslation();
-    const { clipboard } = useServices();
-    const { isShort } = useWindowClass();
+    const { isShort, isNarrow } = useWindowClass();
     const helpSheet = useSheet();
     const inputRef = useRef<TextInput>(null);
     const [shouldRemember, setShouldRemember] = useState(false);
     const { shakeStyle, startShake } = useShakeAnimation();
-    const { code, hint, attemptsRemaining, isVerifying, changeCode, resubmitCode } = useCodeVerification(
+    const { code, hint, attemptsRemaining, isVerifying, changeText, pasteCode, resubmitCode } = useCodeVerification(
         shouldRemember,
         startShake
     );
@@ -63,17 +60,20 @@ export function SecondFactorForm({ username, wasTrustRejected }: RouteParams['Se
         }
     }, [isInputVisible, attemptsRemaining]);
 
-    async function pasteCode() {
-        changeCode(parsePastedCode(await clipboard.getText().catch(() => '')));
-    }
-
-    // On a short screen the instruction goes last, so that the switch and the cells fit above the keyboard.
     const instruction = (
         <AppText color="textSecondary" style={styles.instruction}>
             {t('auth.code.instruction')} <AppText isBold>{username}</AppText>.
         </AppText>
     );
 
+    const attemptsLabel = attemptsRemaining < MAX_CODE_ATTEMPTS && (
+        <AppText aria-live="polite" variant="label" color="errorText" align="center">
+            {t('auth.code.attemptsRemaining', { count: attemptsRemaining })}
+        </AppText>
+    );
+    const hintCallout = hint && <CodeHintCallout hint={hint} onRetry={resubmitCode} />;
+
+    // A short screen is reordered, so that the switch, the cells and the hint are above the keyboard.
     return (
         <>
             <Screen>
@@ -86,25 +86,19 @@ export function SecondFactorForm({ username, wasTrustRejected }: RouteParams['Se
                         onValueChange={setShouldRemember}
                     />
                     <Animated.View style={[styles.code, shakeStyle]}>
-                        <CodeInput
-                            ref={inputRef}
-                            code={code}
-                            onChangeText={(text) => changeCode(applyCodeInput(code, text))}
-                        />
+                        <CodeInput ref={inputRef} code={code} onChangeText={changeText} />
                     </Animated.View>
-                    {attemptsRemaining < MAX_CODE_ATTEMPTS && (
-                        <AppText aria-live="polite" variant="label" color="errorText" align="center">
-                            {t('auth.code.attemptsRemaining', { count: attemptsRemaining })}
-                        </AppText>
-                    )}
+                    {isNarrow && attemptsLabel}
+                    {isShort && hintCallout}
                     <View style={styles.links}>
                         <SplitRow>
                             <TextButton icon="paste" label={t('auth.code.paste')} onPress={() => void pasteCode()} />
+                            {!isNarrow && attemptsLabel}
                             <TextButton label={t('auth.help.title')} onPress={helpSheet.open} />
                         </SplitRow>
                     </View>
                     {isVerifying && <ProgressLabel label={t('auth.code.verifying')} />}
-                    {hint && <CodeHintCallout hint={hint} onRetry={resubmitCode} />}
+                    {!isShort && hintCallout}
                     {wasTrustRejected && <Callout tone="info" message={t('auth.code.trustRejected')} />}
                     {isShort && instruction}
                 </ScreenScroll>

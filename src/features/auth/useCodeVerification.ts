@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiError, Rejection } from '@/api/apiError';
@@ -13,14 +13,23 @@ import { cancelSecondFactor, verifySecondFactor } from '@/redux/session/signIn';
 import { useServices } from '@/services/servicesContext';
 import type { CodeHint } from './codeHintCallout';
 import { useRateLimit } from './useRateLimit';
+import { applyCodeInput, parsePastedCode } from './verificationCode';
+
+/** A correct clock has `serverTime` between `sentAt` and `receivedAt`, so a slow response does not count as skew. */
+function getClockSkewHint(sentAt: number, receivedAt: number, serverTime = sentAt): CodeHint | undefined {
+    const skewMs = Math.min(Math.max(serverTime, sentAt), receivedAt) - serverTime;
+    return Math.abs(skewMs) > MAX_CLOCK_SKEW_MS ? { kind: 'clockSkew', skewMs } : undefined;
+}
 
 /** Submits each complete code once, counts the server's rejections, and returns to Login when the challenge is over. */
 export function useCodeVerification(shouldRemember: boolean, onCodeRejected: () => void) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
-    const { clock } = useServices();
+    const { clipboard, clock } = useServices();
     const [code, setCode] = useState('');
+    // Fast typing and autofill can deliver several changes before React renders the first.
+    const latestCodeRef = useRef('');
     const [hint, setHint] = useState<CodeHint>();
     const [attemptsRemaining, setAttemptsRemaining] = useState(MAX_CODE_ATTEMPTS);
     const [isVerifying, runVerification] = useExclusiveTask();
@@ -31,13 +40,18 @@ export function useCodeVerification(shouldRemember: boolean, onCodeRejected: () 
         [dispatch, navigation]
     );
 
+    function updateCode(nextCode: string) {
+        latestCodeRef.current = nextCode;
+        setCode(nextCode);
+    }
+
     function returnToLogin(type: NoticeType, reason: string) {
         dispatch(showNotice(type, reason));
         navigation.popTo('Login');
     }
 
-    function handleRejectedCode({ code: errorCode, message, serverTime }: Rejection) {
-        setCode('');
+    function handleRejectedCode({ code: errorCode, message, serverTime }: Rejection, sentAt: number) {
+        updateCode('');
         setAttemptsRemaining(attemptsRemaining - 1);
         if (attemptsRemaining === 1) {
             returnToLogin('error', t('auth.code.tooManyAttempts'));
@@ -45,21 +59,17 @@ export function useCodeVerification(shouldRemember: boolean, onCodeRejected: () 
         }
         dispatch(showNotice('error', message || t('auth.code.incorrect')));
         onCodeRejected();
-        const skewMs = serverTime === undefined ? 0 : clock.getTime() - serverTime;
-        if (errorCode === 'CODE_ALREADY_USED') {
-            setHint({ kind: 'alreadyUsed' });
-        } else if (Math.abs(skewMs) > MAX_CLOCK_SKEW_MS) {
-            setHint({ kind: 'clockSkew', skewMs });
-        }
+        const isReused = errorCode === 'CODE_ALREADY_USED';
+        setHint(isReused ? { kind: 'alreadyUsed' } : getClockSkewHint(sentAt, clock.getTime(), serverTime));
     }
 
-    function handleError(error: ApiError) {
+    function handleError(error: ApiError, sentAt: number) {
         if (error.kind === 'rejected' && error.code === 'CHALLENGE_EXPIRED') {
             returnToLogin('warning', t('auth.code.challengeExpired'));
         } else if (error.kind === 'rejected' && error.status === 401) {
-            handleRejectedCode(error);
+            handleRejectedCode(error, sentAt);
         } else if (applyRateLimit(error)) {
-            setCode('');
+            updateCode('');
         } else {
             dispatch(showNotice('error', formatApiError(t, error)));
             setHint({ kind: 'notChecked' });
@@ -69,23 +79,24 @@ export function useCodeVerification(shouldRemember: boolean, onCodeRejected: () 
     function submitCode(completeCode: string) {
         runVerification(async () => {
             setHint(undefined);
+            const sentAt = clock.getTime();
             const { error } = await dispatch(verifySecondFactor(completeCode, shouldRemember));
             if (error) {
-                handleError(error);
+                handleError(error, sentAt);
             }
         });
     }
 
     /** `nextCode` is null for pasted text that is not a code. */
     function changeCode(nextCode: string | null) {
-        if (isVerifying || countdownText !== undefined || nextCode === code) {
+        if (isVerifying || countdownText !== undefined) {
             return;
         }
         if (nextCode === null) {
             setHint({ kind: 'notACode' });
             return;
         }
-        setCode(nextCode);
+        updateCode(nextCode);
         setHint(hint?.kind === 'clockSkew' ? hint : undefined);
         if (nextCode.length === VERIFICATION_CODE_LENGTH) {
             submitCode(nextCode);
@@ -99,7 +110,8 @@ export function useCodeVerification(shouldRemember: boolean, onCodeRejected: () 
         hint: rateLimitHint ?? hint,
         attemptsRemaining,
         isVerifying,
-        changeCode,
+        changeText: (text: string) => changeCode(applyCodeInput(latestCodeRef.current, text)),
+        pasteCode: async () => changeCode(parsePastedCode(await clipboard.getText().catch(() => ''))),
         resubmitCode: () => submitCode(code)
     };
 }

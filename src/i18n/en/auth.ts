@@ -9,6 +9,7 @@ export const auth = {
     retryIn: 'Try again in {{time}}',
     rateLimited: 'Too many attempts',
     sessionNotSaved: 'This phone could not save your session. You will need to sign in again next time.',
+    clockPastExpiry: 'This phone’s clock is too far ahead. Turn on automatic date and time, then sign in again.',
     deviceNotRemembered: 'This device could not be remembered. The code will be asked for next time.',
     code: {
         title: 'Two-step verification',

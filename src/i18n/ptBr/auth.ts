@@ -1,7 +1,7 @@
 import type { auth as english } from '@/i18n/en/auth';
 
 export const auth: typeof english = {
-    tagline: 'Aprovações da tesouraria, onde você estiver',
+    tagline: 'Sua tesouraria, onde você estiver',
     username: 'Usuário',
     usernameRequired: 'Informe seu usuário.',
     passwordRequired: 'Informe sua senha.',
@@ -11,6 +11,7 @@ export const auth: typeof english = {
     retryIn: 'Tente de novo em {{time}}',
     rateLimited: 'Tentativas demais',
     sessionNotSaved: 'O celular não conseguiu salvar sua sessão. Você precisará entrar de novo na próxima vez.',
+    clockPastExpiry: 'O relógio do celular está muito adiantado. Ative data e hora automáticas e entre de novo.',
     deviceNotRemembered: 'Não foi possível lembrar este dispositivo. O código será pedido na próxima vez.',
     code: {
         title: 'Verificação em duas etapas',
@@ -18,7 +19,7 @@ export const auth: typeof english = {
         instruction: 'Digite o código de 6 dígitos do seu aplicativo autenticador para',
         label: 'Código de verificação',
         remember: 'Lembrar este dispositivo',
-        rememberHint: 'Não pedir o código no próximo acesso',
+        rememberHint: 'Não pedir o código de novo',
         paste: 'Colar código',
         verifying: 'Verificando o código…',
         notACode: 'Isso não é um código de 6 dígitos. Copie apenas o código do aplicativo autenticador.',
@@ -30,13 +31,11 @@ export const auth: typeof english = {
         alreadyUsed: 'Cada código vale só uma vez. Espere o aplicativo autenticador mostrar o próximo.',
         notChecked: 'Não foi possível verificar o código, e isso não contou como tentativa.',
         trustRejected: 'O servidor não reconhece mais este dispositivo e por isso pede o código de novo.',
-        clockBehind:
-            'O relógio deste celular está {{duration}} atrasado em relação ao servidor. Ative data e hora automáticas.',
-        clockAhead:
-            'O relógio deste celular está {{duration}} adiantado em relação ao servidor. Ative data e hora automáticas.'
+        clockBehind: 'O relógio do celular está {{duration}} atrasado. Ative data e hora automáticas.',
+        clockAhead: 'O relógio do celular está {{duration}} adiantado. Ative data e hora automáticas.'
     },
     help: {
-        title: 'Precisa de ajuda?',
+        title: 'Ajuda',
         source: {
             title: 'De onde vem o código',
             message:

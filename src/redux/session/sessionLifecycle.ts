@@ -15,6 +15,7 @@ import { settleToBoolean } from '@/util/promise';
 import { createConnection } from './connection';
 import { clearSession, selectCompany, setSelectedCompany, setSession } from './sessionSlice';
 import {
+    hasExpired,
     readSession,
     removeSession,
     writeAccessToken,
@@ -53,7 +54,11 @@ export function startSession(
             writeSession(services, session),
             writeStoredValue(services.storage, LAST_USERNAME_KEY, username)
         ]);
-        if (writeResults.includes(false)) {
+        if (hasExpired(services, session)) {
+            // Only a wrong clock expires a new session. Each sign-in would otherwise end in "Session expired".
+            await dispatch(signOut());
+            dispatch(showNotice('error', i18n.t('auth.clockPastExpiry')));
+        } else if (writeResults.includes(false)) {
             dispatch(showNotice('warning', i18n.t('auth.sessionNotSaved')));
         }
     };
@@ -103,7 +108,7 @@ export function expireSession(): AppThunk {
 export function expireOutdatedSession(): AppThunk {
     return (dispatch, getState, { services }) => {
         const { session } = getState();
-        if (session && Date.parse(session.expiresAt) <= services.clock.getTime()) {
+        if (session && hasExpired(services, session)) {
             dispatch(expireSession());
         }
     };

@@ -37,6 +37,10 @@ function getDeviceTrustKey(account: Account): string {
     return `deviceTrust:${getAccountKey(account)}`;
 }
 
+export function hasExpired({ clock }: PlatformServices, { expiresAt }: ActiveSession | DeviceTrust): boolean {
+    return Date.parse(expiresAt) <= clock.getTime();
+}
+
 /** Returns the session only when both of its halves are stored and belong to the same account. */
 export async function readSession({ storage, secureStorage }: PlatformServices) {
     const { value: session } = await readStoredValue(storage, SESSION_KEY, activeSessionSchema);

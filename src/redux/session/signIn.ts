@@ -5,7 +5,7 @@ import { isSameDatabase, selectServerConfig } from '@/redux/settings/settingsSli
 import type { AppThunk } from '@/redux/types';
 import { createConnection } from './connection';
 import { startSession } from './sessionLifecycle';
-import { readDeviceTrust, removeDeviceTrust, writeDeviceTrust } from './sessionStorage';
+import { hasExpired, readDeviceTrust, removeDeviceTrust, writeDeviceTrust } from './sessionStorage';
 
 /** `finished` means that the caller has nothing left to do: the session started, or the attempt became stale. */
 type SignInStep = { step: 'finished' } | { step: 'secondFactor'; wasTrustRejected: boolean };
@@ -23,7 +23,7 @@ export function signIn(username: string, password: string): AppThunk<Promise<Api
         const account = { apiUrl, databaseId, username };
 
         const deviceTrust = await readDeviceTrust(services, account);
-        const isTrustExpired = deviceTrust && Date.parse(deviceTrust.expiresAt) <= services.clock.getTime();
+        const isTrustExpired = deviceTrust && hasExpired(services, deviceTrust);
         if (isTrustExpired) {
             await removeDeviceTrust(services, account);
         }

@@ -182,6 +182,18 @@ describe('cancellation', () => {
         expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(REASON);
     });
 
+    test('keeps the reason after any other rejection', async () => {
+        const { server } = await openDetail();
+        server.updateUser('manager', { permissions: ['settlement.view'] });
+        await submitReason(REASON);
+        await pressButton('Confirm cancellation');
+        await waitForNotice('error', 'Your profile does not allow this.');
+
+        await pressButton('Cancel settlement');
+
+        expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(REASON);
+    });
+
     test('is withheld after an unknown outcome', async () => {
         const { server } = await openDetail();
         server.addFault({ type: 'dropRequest', method: 'POST' });

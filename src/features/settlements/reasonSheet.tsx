@@ -68,7 +68,6 @@ export function ReasonSheet({ controller, text, onChangeText, onContinue }: Reas
                 placeholder={t('settlements.cancellation.reasonPlaceholder')}
                 variant="sunken"
                 multiline
-                autoFocus
                 autoCorrect
                 autoCapitalize="sentences"
                 value={text}

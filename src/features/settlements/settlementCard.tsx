@@ -14,8 +14,8 @@ export const SettlementCard = memo(function SettlementCard({ record, onOpen }: R
     return (
         <RecordCard
             record={settlement}
-            details={joinDetails(settlement.account, settlement.scheduleId)}
-            note={count > 0 ? t('settlements.attachments.count', { count }) : undefined}
+            details={joinDetails(settlement.account, count > 0 ? t('settlements.attachments.count', { count }) : null)}
+            note={settlement.scheduleId}
             onPress={() => onOpen(settlement)}
         />
     );

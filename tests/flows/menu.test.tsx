@@ -94,7 +94,7 @@ describe('summary', () => {
         firstPageHold.release();
         const lastPageHold = app.server.holdRequests({ path: '/spb', stage: 'request' });
         await lastPageHold.waitForRequest();
-        await screen.findByText('1 pending');
+        await screen.findByText('R$ 800,50');
 
         expect(getTileNames()).toHaveLength(4);
         expect(getTileHint('SPB to Send')).toBe('Counting…');

@@ -56,18 +56,18 @@ export function TokenDeletionSheet({ controller, tokens, isOffline }: TokenDelet
         }
     }
 
-    function renderStatus() {
-        // The connection can drop after the request left, and then "nothing is sent" would be false.
-        if (isOffline && !isDeleting && !controller.isClosing) {
+    function renderWarning() {
+        // Both warnings say that nothing was sent, which is false once a request has left.
+        if (isDeleting || controller.isClosing) {
+            return null;
+        }
+        if (isOffline) {
             return <Callout tone="warning" icon="wifiOff" message={t('actions.offline')} />;
         }
-        if (step === 'biometricsFailed' && !isDeleting && !controller.isClosing) {
-            const action = { label: t('tokens.deletion.usePassword'), onPress: () => setStep('password') };
-            return <Callout tone="warning" message={t('tokens.deletion.biometricsFailed')} action={action} />;
-        }
+        const action = { label: t('tokens.deletion.usePassword'), onPress: () => setStep('password') };
         return (
-            step === 'biometricsUnavailable' && (
-                <Callout tone="info" message={t('tokens.deletion.biometricsUnavailable')} />
+            step === 'biometricsFailed' && (
+                <Callout tone="warning" message={t('tokens.deletion.biometricsFailed')} action={action} />
             )
         );
     }
@@ -79,12 +79,10 @@ export function TokenDeletionSheet({ controller, tokens, isOffline }: TokenDelet
             isBusy={isDeleting}
             footer={
                 <>
-                    {renderStatus()}
+                    {renderWarning()}
                     {needsPassword && (
                         <PasswordField
                             variant="sunken"
-                            // Without biometrics the field is there from the start, and the keyboard would hide the warning.
-                            autoFocus={hasBiometrics}
                             value={password}
                             onChangeText={setPassword}
                             onSubmitEditing={confirmDeletion}
@@ -118,6 +116,9 @@ export function TokenDeletionSheet({ controller, tokens, isOffline }: TokenDelet
                 <AppText variant="label" color="textMuted" align="center">
                     {t('tokens.deletion.moreTokens', { count: count - MAX_CARD_COUNT })}
                 </AppText>
+            )}
+            {step === 'biometricsUnavailable' && (
+                <Callout tone="info" message={t('tokens.deletion.biometricsUnavailable')} />
             )}
         </Sheet>
     );

@@ -7,7 +7,7 @@ import { TOKEN_SNAPSHOT_NAME, tokenListSchema, useGetTokensQuery } from '@/redux
 
 /** `tokens` is undefined while loading, and when `status.error` leaves nothing to show. */
 export function useTokenList() {
-    const query = useGetTokensQuery();
+    const query = useGetTokensQuery(undefined);
     const error = getReadError(query.error);
     const isOffline = useOfflineStatus(error, query.data?.sequence);
     const snapshot = useSnapshot(query.data ? null : TOKEN_SNAPSHOT_NAME, tokenListSchema);

@@ -3,7 +3,7 @@ export const tokens = {
     introduction: 'Devices and sessions that can reach your account. Delete any you do not recognize.',
     thisDevice: 'This device',
     others: 'Others',
-    noOthers: 'No other device can reach your account.',
+    noOthers: 'No other device is signed in.',
     empty: 'No active tokens',
     emptyHint: 'Devices appear here after they sign in.',
     unnamed: 'Unnamed device',
@@ -16,8 +16,8 @@ export const tokens = {
     deletion: {
         title_one: 'Delete this token?',
         title_other: 'Delete {{count}} tokens?',
-        message_one: 'Its device is signed out and no longer remembered. You stay signed in here.',
-        message_other: 'Their devices are signed out and no longer remembered. You stay signed in here.',
+        message_one: 'Its device will be signed out and no longer remembered. You stay signed in here.',
+        message_other: 'Their devices will be signed out and no longer remembered. You stay signed in here.',
         currentWarning:
             'This is the device you are using. Deleting its token signs you out, and it will no longer be remembered.',
         moreTokens: 'and {{count}} more',

@@ -5,7 +5,7 @@ export const tokens: typeof english = {
     introduction: 'Dispositivos e sessões com acesso à sua conta. Exclua os que você não reconhecer.',
     thisDevice: 'Este dispositivo',
     others: 'Outros',
-    noOthers: 'Nenhum outro dispositivo tem acesso à sua conta.',
+    noOthers: 'Nenhum outro dispositivo está conectado.',
     empty: 'Nenhum token ativo',
     emptyHint: 'Os dispositivos aparecem aqui depois de entrar na conta.',
     unnamed: 'Dispositivo sem nome',

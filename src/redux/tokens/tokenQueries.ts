@@ -27,7 +27,7 @@ function readTokens(): AppThunk<Promise<ApiResult<TokenList>>> {
 
 const tokenApi = serverApi.injectEndpoints({
     endpoints: (build) => ({
-        getTokens: build.query<TokenList, void>({ query: readTokens, keepUnusedDataFor: 0 })
+        getTokens: build.query<TokenList, undefined>({ query: readTokens, keepUnusedDataFor: 0 })
     })
 });
 
@@ -42,7 +42,7 @@ export function removeCachedTokens(tokenIds: string[]): AppThunk<Promise<void>> 
                 list.items = list.items.filter(({ id }) => !tokenIds.includes(id));
             })
         );
-        const { data } = tokenApi.endpoints.getTokens.select()(getState());
+        const { data } = tokenApi.endpoints.getTokens.select(undefined)(getState());
         if (data) {
             dispatch(saveSnapshot(TOKEN_SNAPSHOT_NAME, data));
         }

@@ -36,8 +36,7 @@ export function createFakeFiles(runTransfer: RunTransfer): FakeFiles {
     async function saveResponse(response: Response, request: DownloadRequest): Promise<DownloadResponse> {
         const metadata = { statusCode: response.status, contentType: response.headers.get('Content-Type') };
         if (!response.ok || !response.body) {
-            await response.body?.cancel();
-            return { ...metadata, bytesWritten: 0 };
+            return { ...metadata, bytesWritten: 0, errorBody: await response.text() };
         }
         // The file exists before its first chunk, so an interrupted download leaves a partial file, as on Android.
         const chunks: Uint8Array[] = [];

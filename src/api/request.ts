@@ -1,4 +1,5 @@
 import type { PlatformServices } from '@/services/platformServices';
+import { replaceLoneSurrogates } from '@/util/text';
 import type { SchemaIssue } from './apiError';
 
 export interface Connection {
@@ -26,8 +27,7 @@ export interface ApiRequest {
  * `response.url` differs from the request's URL only after a redirect.
  */
 function encodeUrlComponent(value: string): string {
-    const wellFormedValue = value.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
-    return encodeURIComponent(wellFormedValue).replace(
+    return encodeURIComponent(replaceLoneSurrogates(value, '\uFFFD')).replace(
         /[!'()*]/g,
         (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`
     );

@@ -28,7 +28,7 @@ function parseRetryAfter(headerValue: string | null, serverTime: number | undefi
     return Math.max(0, Math.ceil((retryTime - serverTime) / 1000));
 }
 
-function parseErrorResponse({ status, headers, bodyText }: HttpResponse, hasAccessToken: boolean): ApiError {
+export function parseErrorResponse({ status, headers, bodyText }: HttpResponse, hasAccessToken: boolean): ApiError {
     if (status === 401 && hasAccessToken) {
         return { kind: 'sessionExpired' };
     }

@@ -66,6 +66,8 @@ export interface DownloadResponse {
     /** A non-2xx response resolves too. */
     statusCode: number;
     contentType: string | null;
+    /** Only for a non-2xx response. */
+    errorBody?: string;
     /** Size of the file on disk. */
     bytesWritten: number;
 }

@@ -7,3 +7,10 @@ export function removeInvisibleCharacters(text: string): string {
 export function joinDetails(...parts: (string | null | undefined)[]): string {
     return parts.filter(Boolean).join(' · ');
 }
+
+/** A lone surrogate makes `encodeURIComponent` throw. The pattern avoids the `u` flag, which Babel mistranslates here. */
+export function replaceLoneSurrogates(text: string, replacement: string): string {
+    return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (match) =>
+        match.length === 2 ? match : replacement
+    );
+}

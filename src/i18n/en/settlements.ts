@@ -29,7 +29,6 @@ export const settlements = {
         tooLarge: 'This attachment is larger than {{limit}} MB. Open it in the finance system.',
         interrupted: 'The download was interrupted. Check your connection and this phone’s free space.',
         invalidFile: 'The server sent an incomplete or different file. Try again, or tell IT.',
-        notFound: 'This attachment is no longer on the server.',
         shareFailed: 'This phone could not open the attachment. Try again.'
     },
     cancellation: {

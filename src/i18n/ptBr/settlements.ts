@@ -31,7 +31,6 @@ export const settlements: typeof english = {
         tooLarge: 'Este anexo tem mais de {{limit}} MB. Abra-o no sistema financeiro.',
         interrupted: 'O download foi interrompido. Confira sua conexão e o espaço livre no celular.',
         invalidFile: 'O servidor enviou um arquivo incompleto ou diferente. Tente de novo ou avise a TI.',
-        notFound: 'Este anexo não está mais no servidor.',
         shareFailed: 'O celular não conseguiu abrir o anexo. Tente de novo.'
     },
     cancellation: {

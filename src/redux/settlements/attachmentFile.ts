@@ -1,5 +1,5 @@
 import type { Attachment } from '@/api/schemas';
-import { removeInvisibleCharacters } from '@/util/text';
+import { removeInvisibleCharacters, replaceLoneSurrogates } from '@/util/text';
 
 /** File systems allow 255. The margin covers iOS, which stores accents decomposed. */
 const MAX_FILE_NAME_BYTES = 150;
@@ -7,8 +7,6 @@ const DEFAULT_BASE_NAME = 'anexo';
 
 /** Path and URL syntax, characters that Windows reserves, and control characters. */
 const UNSAFE_CHARACTERS = /["#%*/:<>?\\|]|[^ -~\u00A0-\uFFFD]/g;
-/** A surrogate pair, or else one unpaired surrogate. Babel's translation of the `u` flag misses some of the latter. */
-const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 /** Requires a letter, so that the end of "NF 12.345" is not an extension. */
 const EXTENSION_PATTERN = /\.((?=\d*[a-z])[a-z\d]{2,7})$/i;
 
@@ -47,8 +45,7 @@ function truncateToBytes(text: string, maxByteCount: number): string {
 export function describeAttachmentFile(attachment: Pick<Attachment, 'fileName' | 'mimeType'>) {
     const mimeType =
         /^[\w.+-]+\/[\w.+-]+/.exec(attachment.mimeType.trim().toLowerCase())?.[0] ?? 'application/octet-stream';
-    const safeName = removeInvisibleCharacters(attachment.fileName)
-        .replace(SURROGATES, '$1')
+    const safeName = replaceLoneSurrogates(removeInvisibleCharacters(attachment.fileName), '')
         .replace(UNSAFE_CHARACTERS, ' ')
         .normalize('NFC')
         .replace(/\s+/g, ' ')

@@ -67,8 +67,12 @@ test.each<[string, Fault, RegExp]>([
     ['a short body', createBodyFault(SIZE_BYTES - 1, 'application/pdf'), /incomplete or different/],
     ['a long body', createBodyFault(SIZE_BYTES + 1, 'application/pdf'), /incomplete or different/],
     ['a closed connection', { type: 'truncatedBody' }, /interrupted/],
-    ['a 403', { type: 'customResponse', status: 403 }, /profile does not allow/],
-    ['a 404', { type: 'customResponse', status: 404 }, /no longer on the server/],
+    [
+        'a rejection',
+        { type: 'customResponse', status: 403, body: { code: 'FORBIDDEN', message: 'Restricted file' } },
+        /^Restricted file$/
+    ],
+    ['a 404 without an error body', { type: 'customResponse', status: 404 }, /error 404/],
     ['a 500', { type: 'serverError' }, /error 500/]
 ])('reports %s and leaves no file', async (_description, fault, expectedMessage) => {
     const { server, files, getState, startDownload } = await startDownloadTest();

@@ -29,11 +29,7 @@ function formatTransferError(t: TFunction, error: Exclude<TransferError, { kind:
     if (error.kind === 'invalidFile' || error.kind === 'interrupted') {
         return t(`settlements.attachments.${error.kind}`);
     }
-    const status = 'status' in error ? error.status : undefined;
-    if (status === 403) {
-        return t('errors.forbidden.message');
-    }
-    return status === 404 ? t('settlements.attachments.notFound') : formatApiError(t, error);
+    return formatApiError(t, error);
 }
 
 export function removeDownloadedFile({ relativePath }: DownloadedFile): AppThunk {

@@ -1,4 +1,5 @@
 import type { ApiError } from '@/api/apiError';
+import { parseErrorResponse } from '@/api/response';
 import type { Attachment } from '@/api/schemas';
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import type { DownloadRequest, DownloadResponse, FileService } from '@/services/platformServices';
@@ -8,12 +9,10 @@ import { describeAttachmentFile } from './attachmentFile';
 export type TransferError = ApiError | { kind: 'canceled' } | { kind: 'invalidFile' } | { kind: 'interrupted' };
 
 function validateResponse(response: DownloadResponse, attachment: Attachment): TransferError | null {
-    const { statusCode, contentType, bytesWritten } = response;
-    if (statusCode === 401) {
-        return { kind: 'sessionExpired' };
-    }
+    const { statusCode, contentType, bytesWritten, errorBody = '' } = response;
+
     if (statusCode < 200 || statusCode >= 300) {
-        return { kind: 'httpError', status: statusCode };
+        return parseErrorResponse({ status: statusCode, headers: new Headers(), bodyText: errorBody }, true);
     }
     // A gateway's sign-in or error page can arrive with status 200.
     const isUnexpectedHtml =

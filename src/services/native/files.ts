@@ -48,11 +48,11 @@ function startDownload({ url, headers, relativePath, onProgress }: DownloadReque
         jobId = job.jobId;
         latestJobIdByPath.set(path, jobId);
         try {
-            const { statusCode, bytesWritten, headers: responseHeaders } = await job.promise;
+            const { statusCode, bytesWritten, headers: responseHeaders, body: errorBody } = await job.promise;
             const contentTypeEntry = Object.entries(responseHeaders ?? {}).find(
                 ([name]) => name.toLowerCase() === 'content-type'
             );
-            return { statusCode, bytesWritten, contentType: contentTypeEntry?.[1] ?? null };
+            return { statusCode, bytesWritten, contentType: contentTypeEntry?.[1] ?? null, errorBody };
         } catch (error) {
             // Android leaves a partial file. A canceled job can reject late, when `path` belongs to a newer job.
             if (latestJobIdByPath.get(path) === jobId) {

@@ -1,5 +1,5 @@
-/** White space, enclosing punctuation and emoji. */
-const WORD_SEPARATORS = /[\s,;<>()|"'`“”‘’«»\u2600-\u27BF\u{1F300}-\u{1FAFF}]+/u;
+/** White space, enclosing punctuation, bullets and emoji. */
+const WORD_SEPARATORS = /[\s,;<>()|"'`“”‘’«»•\u2190-\u2BFF\u{1F300}-\u{1FAFF}]+|\uFE0F/u;
 /** Sentence punctuation, slashes, and the markers that chat apps use for bold and italics. */
 export const TRAILING_PUNCTUATION = /[/.:!*_…]+$/;
 const LEADING_PUNCTUATION = /^[*_]+|^\/\//;
@@ -8,8 +8,9 @@ const WEB_SCHEME = /(https?)(?: ?[:;] ?\/+|\/\/+) ?/gi;
 /** A word that has a scheme, a domain name or an IPv4 address. */
 const ADDRESS_LIKE = /:\/\/|^([^@/]+\.[a-z]{2,}|\d+(\.\d+){3})(:\d+)?(\/|$)/i;
 
-/** A label that ends in a colon, or two words. A single word could be the start of the host: `erp example.com`. */
-const SENTENCE_PREFIX = /(:|\S\s+\S*[^\s.,/@-])\s+[<("'`“‘«*_]*$/;
+/** Without a scheme or this introduction, a name may be part of a host (`erp example.com`) or a user (`ana.lima`). */
+const ADDRESS_INTRODUCTION =
+    /\b((endere[cç]o|servidor|address|server|url|link|api|segue)[^:.,é\n]{0,30}(:|\sé|\sis)|(use|acesse|open)(\so|:)?)\s+[<("'`“‘«*_]*$/i;
 /** `. local`, ` com br` or `: 8443` after a host. */
 const HOST_CONTINUATION = /^\.\s+[a-z]+\s*$|^[\s.,]+(com[\s.,]+)?br\b|^[\s.,:;]+\d+([\s/]|\.?$)/i;
 /** One last lowercase word, a path or port, a word attached without a space, or an ellipsis after an address. */
@@ -43,9 +44,9 @@ export function isPartialAddress(address: string, text: string): boolean {
     const startIndex = text.indexOf(address);
     const suffix = text.slice(startIndex + address.length);
     const location = address.replace(/^.*:\/\//, '');
-    const needsSentencePrefix = location === address && splitIntoWords(text).length > findAddresses(text).length;
+    const needsIntroduction = location === address && splitIntoWords(text).length > findAddresses(text).length;
     return (
-        (needsSentencePrefix && !SENTENCE_PREFIX.test(text.slice(0, startIndex))) ||
+        (needsIntroduction && !ADDRESS_INTRODUCTION.test(text.slice(0, startIndex))) ||
         ADDRESS_CONTINUATION.test(suffix) ||
         (!location.includes('/') && HOST_CONTINUATION.test(suffix)) ||
         (!location.includes(':') && PORT_IN_PROSE.test(text))

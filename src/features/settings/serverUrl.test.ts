@@ -29,6 +29,8 @@ const INPUTS_BY_API_URL: Record<string, string[]> = {
     'https://erp.example/api': [
         'Segue o endereço: https://erp.example/api.',
         'Servidor: erp.example/api',
+        'Acesse erp.example/api',
+        '• erp.example/api⬅️',
         'Endereço:https://erp.example/api',
         'https://erp.example/api?lang=pt#top',
         'https://erp.example/api/#/login',
@@ -49,7 +51,7 @@ const INPUTS_BY_API_URL: Record<string, string[]> = {
         'Bom dia,\r\n\r\n<https://erp.example/api>\r\n\r\nAtt,\r\nAna (ana@aurora.example)'
     ],
     'https://erp.example/Api': ['Https://ERP.example/Api'],
-    'https://erp.example:8443/finance': ['erp.example:8443/finance/', 'Use erp: erp.example:8443/finance (porta 8443)'],
+    'https://erp.example:8443/finance': ['erp.example:8443/finance/', 'Use: erp.example:8443/finance (porta 8443)'],
     'https://erp.example/finan%C3%A7as': ['erp.example/finanças'],
     'https://a.example/@b.example': ['https://a.example/@b.example'],
     'https://192.0.2.10:8443': ['192.0.2.10:8443', 'O servidor é 192.0.2.10:8443.'],
@@ -86,6 +88,9 @@ const INPUTS_BY_ERROR: Record<Exclude<AddressError, 'tooLong'>, string[]> = {
     partialAddress: [
         'erp. aurora.example',
         'erp aurora.example',
+        'http: erp.example',
+        'Servidor: erp01\nUsuário: ana.lima',
+        'O servidor é erp01 e o usuário é ana.lima',
         'erp,aurora.example',
         'O endereço é erp. Aurora.example',
         'O endereço é erp-\naurora.example',

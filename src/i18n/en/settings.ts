@@ -33,7 +33,7 @@ export const settings = {
         multipleAddresses: 'This text has more than one address. Keep only the server’s.',
         wrappedLink:
             'This link goes through another site, such as an e-mail link checker. Type the server’s own address.',
-        partialAddress: 'The address looks split or cut short. Enter only the whole address, with no spaces.',
+        partialAddress: 'The address looks split, cut short or mixed with other text. Enter only the whole address.',
         invalid: 'This is not a valid address. It should look like https://finance.yourcompany.com.br.',
         invalidLink: 'This setup link is incomplete or has no secure address. Ask for a new one.'
     },

@@ -36,7 +36,8 @@ export const settings: typeof english = {
         multipleAddresses: 'Este texto tem mais de um endereço. Deixe apenas o do servidor.',
         wrappedLink:
             'Este link passa por outro site, como um verificador de links de e-mail. Digite o endereço do próprio servidor.',
-        partialAddress: 'O endereço parece dividido ou cortado. Informe apenas o endereço completo, sem espaços.',
+        partialAddress:
+            'O endereço parece dividido, cortado ou misturado a outro texto. Informe apenas o endereço completo.',
         invalid: 'Este endereço não é válido. Ele deve ser como https://financeiro.suaempresa.com.br.',
         invalidLink: 'Este link de configuração está incompleto ou não tem um endereço seguro. Peça um novo.'
     },

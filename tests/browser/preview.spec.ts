@@ -4,10 +4,11 @@ import { DATABASES } from '../../dev/server/fixtures';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { expect, test } from './support/fixtures';
 
-test('keeps the session across a reload', async ({ app }) => {
+test('keeps the session across a reload', async ({ app, device }) => {
     await app.configureServer();
     await app.signIn(TEST_LOGINS.approver);
     await app.launch();
+    await device.answerBiometricPrompt('Pass');
 
     await expect(app.getButton('Open menu')).toBeVisible();
 });

@@ -15,6 +15,8 @@ afterEach(async () => {
     for (const cleanupTask of cleanupTasks.splice(0).reverse()) {
         await cleanupTask();
     }
+    // Requests that the closed server dropped start RTK Query's cache timers, which must not become real ones.
+    await waitForTimers();
     jest.clearAllTimers();
     jest.useRealTimers();
 });

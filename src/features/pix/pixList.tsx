@@ -2,16 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PixTransfer } from '@/api/schemas';
-import { Header } from '@/components/header/header';
-import { Screen } from '@/components/layout/screen';
-import { useSheet } from '@/components/sheet/useSheet';
-import { CompanySwitchButton } from '@/features/common/companyLabel';
-import { ListFilterBar } from '@/features/common/list/listFilterBar';
 import { OutsideRangeCallout } from '@/features/common/list/outsideRangeCallout';
-import { RecordListContent } from '@/features/common/list/recordListContent';
+import { RecordListLayout } from '@/features/common/list/recordListLayout';
 import { useRecordList } from '@/features/common/list/useRecordList';
 import { useRecordSearch } from '@/features/common/list/useRecordSearch';
-import { PeriodSheet } from '@/features/common/period/periodSheet';
 import { formatPixKey } from './pixKey';
 import { PixTransferCard } from './pixTransferCard';
 import { StatusChips } from './statusChips';
@@ -25,40 +19,24 @@ function getSearchText({ receiverName, pixKey, endToEndId }: PixTransfer): strin
 
 export function PixList() {
     const { t } = useTranslation();
-    const periodSheet = useSheet();
     const [searchText, setSearchText] = useState('');
     const list = useRecordSearch(useRecordList('pix'), searchText, getSearchText);
-    const { companyId, filters } = list.query;
-    const { status } = filters;
+    const { status } = list.query.filters;
 
     return (
-        <>
-            <Screen>
-                <Header title={t('pix.title')} trailing={<CompanySwitchButton companyId={companyId} />}>
-                    <ListFilterBar
-                        list={list}
-                        onOpenPeriod={periodSheet.open}
-                        searchLabel={t('pix.searchLabel')}
-                        searchText={searchText}
-                        onChangeSearchText={setSearchText}
-                    />
-                    <StatusChips list={list} />
-                </Header>
-                <RecordListContent
-                    list={list}
-                    RowComponent={PixTransferCard}
-                    searchText={searchText}
-                    header={(!status || status === 'pending') && <OutsideRangeCallout list={list} />}
-                    emptyState={{
-                        title: t('spb.empty'),
-                        message: status && t('pix.otherStatusesHidden', { status: t(`statuses.pix.${status}`) }),
-                        action: list.canChangeFilters
-                            ? { label: t('lists.changeDates'), onPress: periodSheet.open }
-                            : undefined
-                    }}
-                />
-            </Screen>
-            {periodSheet.isMounted && <PeriodSheet controller={periodSheet} range={filters} onApply={list.setPeriod} />}
-        </>
+        <RecordListLayout
+            title={t('pix.title')}
+            list={list}
+            RowComponent={PixTransferCard}
+            searchField={{ label: t('pix.searchLabel'), value: searchText, onChangeText: setSearchText }}
+            searchText={searchText}
+            callout={(!status || status === 'pending') && <OutsideRangeCallout list={list} />}
+            emptyState={{
+                title: t('lists.noTransfers'),
+                message: status && t('pix.otherStatusesHidden', { status: t(`statuses.pix.${status}`) })
+            }}
+        >
+            <StatusChips list={list} />
+        </RecordListLayout>
     );
 }

@@ -5,6 +5,7 @@ import { TextField } from '@/components/input/textField';
 import { Sheet } from '@/components/sheet/sheet';
 import { SheetButtons } from '@/components/sheet/sheetButtons';
 import type { SheetController } from '@/components/sheet/useSheet';
+import { useSheetAutoFocus } from '@/components/sheet/useSheetAutoFocus';
 import { AppText } from '@/components/text/appText';
 import { MAX_REASON_LENGTH, MIN_REASON_LENGTH } from '@/constants/limits';
 import { trimInputText } from './inputText';
@@ -19,6 +20,7 @@ interface ReasonSheetProps {
 
 export function ReasonSheet({ controller, text, onChangeText, onContinue }: ReasonSheetProps) {
     const { t } = useTranslation();
+    const inputRef = useSheetAutoFocus(!controller.isClosing);
     const [wasSubmitted, setWasSubmitted] = useState(false);
     const reason = trimInputText(text);
     const { length } = reason;
@@ -64,6 +66,7 @@ export function ReasonSheet({ controller, text, onChangeText, onContinue }: Reas
         >
             {/* `maxLength` would truncate a pasted reason silently. */}
             <TextField
+                ref={inputRef}
                 label={t('settlements.cancellation.reason')}
                 placeholder={t('settlements.cancellation.reasonPlaceholder')}
                 variant="sunken"

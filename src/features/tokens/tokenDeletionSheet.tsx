@@ -7,6 +7,7 @@ import { PasswordField } from '@/components/input/passwordField';
 import { Sheet } from '@/components/sheet/sheet';
 import { SheetButtons } from '@/components/sheet/sheetButtons';
 import type { SheetController } from '@/components/sheet/useSheet';
+import { useSheetAutoFocus } from '@/components/sheet/useSheetAutoFocus';
 import { AppText } from '@/components/text/appText';
 import { MAX_CREDENTIAL_LENGTH } from '@/constants/limits';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
@@ -36,6 +37,7 @@ export function TokenDeletionSheet({ controller, tokens, isOffline }: TokenDelet
     const count = tokens.length;
     const isCurrentDevice = tokens.some(({ current }) => current);
     const needsPassword = step !== 'biometrics' && step !== 'biometricsFailed';
+    const passwordRef = useSheetAutoFocus(needsPassword && !controller.isClosing);
     const isPasswordTooLong = password.length > MAX_CREDENTIAL_LENGTH;
     const isInputValid = !needsPassword || (password !== '' && !isPasswordTooLong);
     const canConfirm = isInputValid && !isOffline && !controller.isClosing;
@@ -82,6 +84,7 @@ export function TokenDeletionSheet({ controller, tokens, isOffline }: TokenDelet
                     {renderWarning()}
                     {needsPassword && (
                         <PasswordField
+                            ref={passwordRef}
                             variant="sunken"
                             value={password}
                             onChangeText={setPassword}

@@ -23,6 +23,7 @@ export const lists = {
     nextPageFailed: 'Could not load more',
     searchIncomplete: 'These results may be incomplete',
     snapshotIncomplete: 'Connect to see the rest of this period.',
+    noTransfers: 'No transfers in this period',
     noMatches: 'Nothing matches your search',
     noMatchesHint: 'Check the spelling, or try another period.'
 };

@@ -3,7 +3,6 @@ export const spb = {
     detailTitle: 'SPB transfer',
     hideClosed: 'Hide completed/canceled',
     searchLabel: 'Name, purpose or amount',
-    empty: 'No transfers in this period',
     closedHidden: 'Completed and canceled transfers are hidden.',
     bank: 'Bank',
     branch: 'Branch',

@@ -25,6 +25,7 @@ export const lists: typeof english = {
     nextPageFailed: 'Não foi possível carregar mais',
     searchIncomplete: 'Os resultados podem estar incompletos',
     snapshotIncomplete: 'Conecte-se para ver o restante do período.',
+    noTransfers: 'Nenhuma transferência neste período',
     noMatches: 'Nada corresponde à busca',
     noMatchesHint: 'Confira a grafia ou tente outro período.'
 };

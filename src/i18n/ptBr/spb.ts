@@ -5,7 +5,6 @@ export const spb: typeof english = {
     detailTitle: 'Transferência SPB',
     hideClosed: 'Ocultar efetivadas/canceladas',
     searchLabel: 'Nome, finalidade ou valor',
-    empty: 'Nenhuma transferência neste período',
     closedHidden: 'As transferências efetivadas e canceladas estão ocultas.',
     bank: 'Banco',
     branch: 'Agência',

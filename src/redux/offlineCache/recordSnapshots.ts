@@ -6,7 +6,6 @@ import { MAX_SNAPSHOT_ROW_COUNT } from '@/constants/limits';
 import { flattenPages } from '@/redux/records/recordPages';
 import type { ObservedPage } from '@/redux/records/recordReads';
 import { selectLatestRecord } from '@/redux/records/trackedRecordsSlice';
-import { selectCompanyId } from '@/redux/session/sessionSlice';
 import type { AppThunk } from '@/redux/types';
 import { saveSnapshot, type SnapshotName } from './offlineCacheSlice';
 
@@ -33,10 +32,6 @@ export function getRecordSnapshotName(kind: SnapshotKind, { recordType, companyI
 
 export function saveRecordSnapshot(kind: SnapshotKind, query: RecordQuery, pages: ObservedPage[]): AppThunk {
     return (dispatch, getState) => {
-        // The drawer's counts for other companies must not evict the lists that the user opened.
-        if (kind === 'pending' && query.companyId !== selectCompanyId(getState())) {
-            return;
-        }
         const records = flattenPages(pages, MAX_SNAPSHOT_ROW_COUNT + 1);
         const snapshot: v.InferOutput<typeof recordSnapshotSchema> = {
             filters: query.filters,

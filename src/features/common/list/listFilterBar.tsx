@@ -9,44 +9,33 @@ import { layout } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { RecordList } from './useRecordList';
 
+export interface ListSearchField {
+    label: string;
+    value: string;
+    onChangeText: (text: string) => void;
+}
+
 interface ListFilterBarProps {
     list: Pick<RecordList, 'query' | 'canChangeFilters'>;
     onOpenPeriod: () => void;
-    searchLabel: string;
-    searchText: string;
-    onChangeSearchText: (text: string) => void;
-    /** Further chips. */
-    children?: ReactNode;
+    searchField: ListSearchField;
     /** Stays at the end of the bar while the search field is open too. */
     trailing?: ReactNode;
 }
 
 /** The period and search chips. The search field takes their place while it is open. */
-export function ListFilterBar({
-    list,
-    onOpenPeriod,
-    searchLabel,
-    searchText,
-    onChangeSearchText,
-    children,
-    trailing
-}: ListFilterBarProps) {
+export function ListFilterBar({ list, onOpenPeriod, searchField, trailing }: ListFilterBarProps) {
     const { t } = useTranslation();
     const { formatRange } = useDateFormat();
     const { isNarrow } = useWindowClass();
     const [isSearchOpen, setIsSearchOpen] = useState(false);
     const range = formatRange(list.query.filters);
 
-    if (isSearchOpen || searchText !== '') {
+    if (isSearchOpen || searchField.value !== '') {
         return (
             <View style={styles.searchRow}>
                 <View style={styles.fill}>
-                    <SearchField
-                        label={searchLabel}
-                        value={searchText}
-                        onChangeText={onChangeSearchText}
-                        onClose={isSearchOpen ? () => setIsSearchOpen(false) : undefined}
-                    />
+                    <SearchField {...searchField} onClose={isSearchOpen ? () => setIsSearchOpen(false) : undefined} />
                 </View>
                 {trailing}
             </View>
@@ -65,10 +54,10 @@ export function ListFilterBar({
             <Chip
                 icon="search"
                 label={t('common.search')}
-                isLabelHidden={isNarrow && !!(trailing ?? children)}
+                isLabelHidden={isNarrow && !!trailing}
                 onPress={() => setIsSearchOpen(true)}
             />
-            {children}
+
             {trailing && <View style={styles.trailing}>{trailing}</View>}
         </ChipRow>
     );

@@ -23,13 +23,14 @@ export interface RecordRowProps<Item> {
     onOpen: (record: Item) => void;
 }
 
-interface RecordListContentProps<Type extends RecordType> {
+export interface RecordListContentProps<Type extends RecordType> {
     list: RecordList<Type>;
     RowComponent: ComponentType<RecordRowProps<RecordByType[Type]>>;
+    /** The text that the rows match. */
     searchText: string;
     emptyState: Omit<StateMessageProps, 'icon'>;
     /** Scrolls with the rows, above them. */
-    header?: ReactNode;
+    callout?: ReactNode;
 }
 
 /** Everything below a list's header: the offline banner, and the rows or the state that replaces them. */
@@ -38,7 +39,7 @@ export function RecordListContent<Type extends RecordType>({
     RowComponent,
     searchText,
     emptyState,
-    header
+    callout
 }: RecordListContentProps<Type>) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
@@ -98,7 +99,7 @@ export function RecordListContent<Type extends RecordType>({
     const callouts = (
         <>
             <MissingRecordWarnings query={list.query} />
-            {header}
+            {callout}
         </>
     );
     return (

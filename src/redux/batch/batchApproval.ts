@@ -3,6 +3,7 @@ import { postSpbApproval } from '@/api/recordEndpoints';
 import type { SpbTransfer } from '@/api/schemas';
 import { getResultType, getStatusLabel, showRecordNotice } from '@/redux/financialActions/actionNotices';
 import { sendFinancialAction } from '@/redux/financialActions/sendFinancialAction';
+import { selectUnconfirmedEntry } from '@/redux/financialActions/unconfirmedActionsSlice';
 import { showNotice } from '@/redux/notices/noticesSlice';
 import { refreshRecordLists } from '@/redux/records/listRefresh';
 import { refetchRecords } from '@/redux/records/recordRefetch';
@@ -90,6 +91,10 @@ function sendApprovals(
 /** Approves one company's transfers one at a time. Once stopped or interrupted, a batch never resumes. */
 export function approveBatch(transfers: SpbTransfer[], options: BatchOptions): AppThunk<Promise<BatchResult[]>> {
     return async (dispatch, getState, { i18n: { t } }) => {
+        // A running batch always holds one transfer's lock. A second tap must not send the others beside it.
+        if (transfers.some((transfer) => selectUnconfirmedEntry(getState(), transfer)?.phase === 'sending')) {
+            return transfers.map((transfer) => ({ transfer, status: 'notSent' }));
+        }
         const client = dispatch(createSessionClient());
         const results = await dispatch(sendApprovals(transfers, options));
 

@@ -38,7 +38,7 @@ export function readRecordPage<Type extends RecordType>(
             (record) => getRecordKey(record) in state.trackedRecords || selectUnconfirmedEntry(state, record)
         );
         if (records.length > 0) {
-            dispatch(trackRecords({ ...observation, records }));
+            dispatch(trackRecords({ ...observation, arrivalSequence: getNextSequence(), records }));
             records.forEach((record) => dispatch(reconcileRecord(record, observation)));
         }
         return { data: { ...data, ...observation } };

@@ -10,7 +10,7 @@ import { trackRecords } from './trackedRecordsSlice';
  * single-record call, so this lists each of their dates.
  */
 export function refetchRecords(locators: RecordLocator[]): AppThunk<Promise<ApiResult<FinancialRecord[], ReadError>>> {
-    return async (dispatch) => {
+    return async (dispatch, _getState, { getNextSequence }) => {
         const foundRecords: FinancialRecord[] = [];
         for (const [date, { recordType, companyId }] of new Map(locators.map((locator) => [locator.date, locator]))) {
             const ids = locators.filter((locator) => locator.date === date).map(({ id }) => id);
@@ -24,7 +24,7 @@ export function refetchRecords(locators: RecordLocator[]): AppThunk<Promise<ApiR
             const { items, sequence, readAt } = data;
             const records = items.filter(({ id }) => ids.includes(id));
             const missingIds = ids.filter((id) => !records.some((record) => record.id === id));
-            dispatch(trackRecords({ records, sequence, readAt }));
+            dispatch(trackRecords({ records, sequence, arrivalSequence: getNextSequence(), readAt }));
             missingIds.forEach((id) => dispatch(reconcileMissingRecord({ recordType, companyId, id }, readAt)));
             foundRecords.push(...records);
         }

@@ -1,7 +1,7 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
-import { getRecordKey, type FinancialRecord } from '@/api/records';
+import { getRecordKey, hasActionableStatus, type FinancialRecord } from '@/api/records';
 import { clearSession } from '@/redux/session/sessionSlice';
 import type { RootState } from '@/redux/types';
 
@@ -13,16 +13,24 @@ export interface Observation {
 
 interface TrackedRecord extends Observation {
     record: FinancialRecord;
+    /** When a read's response arrived. The server answered at some point between `sequence` and this. */
+    arrivalSequence?: number;
 }
 
 type TrackedRecordsState = Record<string, TrackedRecord>;
 
-function storeIfNewer(state: TrackedRecordsState, { record, sequence, readAt }: TrackedRecord) {
-    const recordKey = getRecordKey(record);
+/** Overlapping reads have no known order. If they disagree, the one that allows no action counts as the newer. */
+function getEffectiveSequence(version: TrackedRecord, otherVersion: TrackedRecord): number {
+    const { record, sequence, arrivalSequence = sequence } = version;
+    return !hasActionableStatus(record) && hasActionableStatus(otherVersion.record) ? arrivalSequence : sequence;
+}
+
+function storeIfNewer(state: TrackedRecordsState, next: TrackedRecord) {
+    const recordKey = getRecordKey(next.record);
     const previous = original(state)?.[recordKey];
-    if (!previous || previous.sequence < sequence) {
+    if (!previous || getEffectiveSequence(previous, next) < getEffectiveSequence(next, previous)) {
         // An unchanged record keeps its identity, so that its card does not re-render.
-        state[recordKey] = { record: copyWithStructuralSharing(previous?.record, record), sequence, readAt };
+        state[recordKey] = { ...next, record: copyWithStructuralSharing(previous?.record, next.record) };
     }
 }
 
@@ -34,8 +42,12 @@ const trackedRecordsSlice = createSlice({
     name: 'trackedRecords',
     initialState: (): TrackedRecordsState => ({}),
     reducers: {
-        trackRecords(state, { payload }: PayloadAction<Observation & { records: FinancialRecord[] }>) {
-            payload.records.forEach((record) => storeIfNewer(state, { ...payload, record }));
+        trackRecords(
+            state,
+            { payload }: PayloadAction<Omit<TrackedRecord, 'record'> & { records: FinancialRecord[] }>
+        ) {
+            const { records, ...observation } = payload;
+            records.forEach((record) => storeIfNewer(state, { ...observation, record }));
         }
     },
     extraReducers: (builder) => {

@@ -20,6 +20,8 @@ import {
     type UnconfirmedAction
 } from './unconfirmedActionStorage';
 
+const SLOW_WRITE_THRESHOLD_MS = 1_000;
+
 export type ActionRequest<Item extends FinancialRecord> = (
     connection: Connection,
     record: Item,
@@ -68,13 +70,13 @@ export function sendFinancialAction<Item extends FinancialRecord>(
     return async (dispatch, getState, { services, getNextSequence }) => {
         const client = dispatch(createSessionClient());
         const availability = selectActionAvailability(getState(), record);
+        const earlierEntry = selectUnconfirmedEntry(getState(), record);
         if (!client || availability !== 'available' || !isConfirmationValid(getState(), record)) {
-            return { kind: 'notSent', reason: availability === 'sending' ? 'locked' : 'unavailable' };
+            return { kind: 'notSent', reason: earlierEntry?.phase === 'sending' ? 'locked' : 'unavailable' };
         }
 
         // Nothing is awaited between the check above and this lock, so a double tap cannot pass both.
-        const earlierEntry = selectUnconfirmedEntry(getState(), record);
-        const action: UnconfirmedAction = {
+        let action: UnconfirmedAction = {
             apiUrl: client.session.apiUrl,
             databaseId: client.session.databaseId,
             ...getRecordLocator(record),
@@ -83,13 +85,19 @@ export function sendFinancialAction<Item extends FinancialRecord>(
         };
         dispatch(setUnconfirmedEntry({ action, phase: 'sending' }));
 
-        const isStored = await writeUnconfirmedAction(services, action);
+        const sendDeadline = action.sentAt + REQUEST_TIMEOUT_MS;
+        let isStored = await writeUnconfirmedAction(services, action);
+        if (isStored && services.clock.getTime() - action.sentAt >= SLOW_WRITE_THRESHOLD_MS) {
+            // The hold counts from `sentAt`. After a slow write, only the deadline is sure not to precede the send.
+            action = { ...action, sentAt: sendDeadline };
+            isStored = await writeUnconfirmedAction(services, action);
+        }
         // The app may have been suspended during the write, and a financial action never runs later.
         const isStillValid =
             client.isCurrent() &&
             selectActionAvailability(getState(), record) === 'sending' &&
             isConfirmationValid(getState(), record) &&
-            services.clock.getTime() - action.sentAt < REQUEST_TIMEOUT_MS;
+            services.clock.getTime() < sendDeadline;
         if (!isStored || !isStillValid) {
             await dispatch(releaseAction(action, earlierEntry));
             return { kind: 'notSent', reason: isStored ? 'unavailable' : 'storageFailure' };

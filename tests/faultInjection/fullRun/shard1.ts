@@ -1,0 +1,3 @@
+import { defineShardTest } from './defineShardTest';
+
+defineShardTest(1);

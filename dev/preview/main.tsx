@@ -31,5 +31,7 @@ if (wideWindowQuery.matches && !isFramed) {
     root.render(<DesktopLayout device={device} />);
 } else {
     const { PhoneScreen } = await import('./phone/phoneScreen');
+    const { simulateFontScale } = await import('./phone/fontScale');
+    simulateFontScale(device.settings.getValue().fontScale);
     root.render(<PhoneScreen services={device.services} />);
 }

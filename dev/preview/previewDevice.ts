@@ -3,12 +3,14 @@ import type { FakeServices } from '../standIns/fakeServices';
 import { createBrowserServices } from './browserServices';
 import { CONTROL_PATH, type ServerCommand, type ServerStatus } from './protocol';
 
-const SETTINGS_KEY = 'rubrica.deviceSettings';
+export const SETTINGS_KEY = 'rubrica.deviceSettings';
 
 /** The phone's own settings. They survive a reload, as they survive a restart of the app. */
 export interface DeviceSettings {
     isAirplaneMode: boolean;
     hasBiometrics: boolean;
+    /** Read at launch. */
+    fontScale: number;
 }
 
 export type PreviewDevice = Awaited<ReturnType<typeof createPreviewDevice>>;
@@ -24,6 +26,7 @@ function createDeviceSettings({ network, biometrics }: FakeServices) {
     const settings = createObservable<DeviceSettings>({
         isAirplaneMode: false,
         hasBiometrics: true,
+        fontScale: 1,
         ...JSON.parse(sessionStorage.getItem(SETTINGS_KEY) ?? '{}')
     });
 

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { SETTINGS_KEY } from '../../dev/preview/previewDevice';
 import { test as browserTest, expect } from '../browser/support/fixtures';
 
 export { expect };
@@ -10,11 +11,22 @@ export const LARGE_AMOUNT_CENTS = 99_999_999_999;
 const ANIMATION_TIMEOUT_MS = 600;
 
 interface Fixtures {
+    fontScale: number;
     /** Writes build/screenshots/<project>/<name>.png, and fails the test on a serious or critical axe violation. */
     capture: (name: string) => Promise<void>;
 }
 
 export const test = browserTest.extend<Fixtures>({
+    fontScale: [1, { option: true }],
+
+    async page({ page, fontScale }, provide) {
+        await page.addInitScript(([key, settings]) => (sessionStorage[key] ??= settings), [
+            SETTINGS_KEY,
+            JSON.stringify({ fontScale })
+        ] as const);
+        await provide(page);
+    },
+
     capture: ({ page }, provide, { project }) =>
         provide(async (name) => {
             await page.waitForTimeout(ANIMATION_TIMEOUT_MS);

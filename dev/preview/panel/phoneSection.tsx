@@ -28,6 +28,14 @@ export function PhoneSection({ device }: { device: PreviewDevice }) {
                 isOn={settings.hasBiometrics}
                 onChange={(hasBiometrics) => device.updateSettings({ hasBiometrics })}
             />
+            <SwitchRow
+                label="200% text"
+                isOn={settings.fontScale > 1}
+                onChange={(isLarge) => {
+                    device.updateSettings({ fontScale: isLarge ? 2 : 1 });
+                    location.reload();
+                }}
+            />
             <Row label="Biometric enrollment">
                 <ActionButton label="Add a face" onPress={biometrics.invalidateEnrollment} />
             </Row>

@@ -4,6 +4,7 @@ import { TextButton, type ButtonAction } from '@/components/button/textButton';
 import { Icon, type IconName } from '@/components/icon/icon';
 import { AppText } from '@/components/text/appText';
 import { getTint, layout } from '@/constants/theme';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const TONES = {
     info: { color: 'link', icon: 'info' },
@@ -22,6 +23,7 @@ interface CalloutProps {
 /** A message that stays beside the content it is about, unlike a notice. */
 export function Callout({ tone, icon, title, message, action }: CalloutProps) {
     const { color, icon: defaultIcon } = TONES[tone];
+    useIosAnnouncement(tone === 'error' ? (title ?? message) : undefined);
     return (
         <View aria-live="polite" style={[styles.callout, { backgroundColor: getTint(color) }]}>
             <Icon name={icon ?? defaultIcon} size={18} color={color} />

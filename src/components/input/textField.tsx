@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useIosAnnouncement } from '@/components/feedback/useIosAnnouncement';
 import { AppText } from '@/components/text/appText';
 import { colors, fonts, layout, typography } from '@/constants/theme';
 
@@ -29,6 +30,7 @@ export function TextField(props: TextFieldProps) {
         ...inputProps
     } = props;
     const [isFocused, setIsFocused] = useState(false);
+    useIosAnnouncement(errorMessage);
 
     return (
         <View style={styles.field}>

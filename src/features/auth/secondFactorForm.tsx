@@ -68,7 +68,7 @@ export function SecondFactorForm({ username, wasTrustRejected }: RouteParams['Se
 
     const attemptsLabel = attemptsRemaining < MAX_CODE_ATTEMPTS && (
         <AppText aria-live="polite" variant="label" color="errorText" align="center">
-            {t('auth.code.attemptsRemaining', { count: attemptsRemaining })}
+            {t('common.attemptsRemaining', { count: attemptsRemaining })}
         </AppText>
     );
     const hintCallout = hint && <CodeHintCallout hint={hint} onRetry={resubmitCode} />;

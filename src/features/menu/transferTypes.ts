@@ -1,9 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { ACTION_PERMISSIONS } from '@/constants/permissions';
 import { selectHasPermission } from '@/redux/session/sessionSlice';
 import type { RootState } from '@/redux/types';
-
-const ACTION_PERMISSIONS = { spb: 'spb.approve', pix: 'pix.pay' } as const;
 
 /** The modules that totals and counts include: those that the user may view. */
 export const selectTransferTypes = createSelector(

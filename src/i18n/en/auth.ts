@@ -22,8 +22,6 @@ export const auth = {
         verifying: 'Checking the code…',
         notACode: 'That is not a 6-digit code. Copy only the code from your authenticator app.',
         incorrect: 'Incorrect code',
-        attemptsRemaining_one: '{{count}} attempt left',
-        attemptsRemaining_other: '{{count}} attempts left',
         tooManyAttempts: 'Five incorrect codes. Sign in again to get a new try.',
         challengeExpired: 'The verification took too long and expired. Sign in again.',
         alreadyUsed: 'Each code works only once. Wait for your authenticator app to show the next one.',

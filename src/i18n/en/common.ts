@@ -12,6 +12,8 @@ export const common = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     copy: 'Copy {{label}}',
+    attemptsRemaining_one: '{{count}} attempt left',
+    attemptsRemaining_other: '{{count}} attempts left',
     copied: 'Copied',
     offline: 'Offline',
     refreshFailed: 'Not updated',

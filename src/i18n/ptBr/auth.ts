@@ -24,8 +24,6 @@ export const auth: typeof english = {
         verifying: 'Verificando o código…',
         notACode: 'Isso não é um código de 6 dígitos. Copie apenas o código do aplicativo autenticador.',
         incorrect: 'Código incorreto',
-        attemptsRemaining_one: 'Resta {{count}} tentativa',
-        attemptsRemaining_other: 'Restam {{count}} tentativas',
         tooManyAttempts: 'Cinco códigos incorretos. Entre de novo para tentar outra vez.',
         challengeExpired: 'A verificação demorou demais e expirou. Entre de novo.',
         alreadyUsed: 'Cada código vale só uma vez. Espere o aplicativo autenticador mostrar o próximo.',

@@ -14,6 +14,8 @@ export const common: typeof english = {
     showPassword: 'Mostrar senha',
     hidePassword: 'Ocultar senha',
     copy: 'Copiar {{label}}',
+    attemptsRemaining_one: 'Resta {{count}} tentativa',
+    attemptsRemaining_other: 'Restam {{count}} tentativas',
     copied: 'Copiado',
     offline: 'Sem conexão',
     refreshFailed: 'Não atualizado',

@@ -1,15 +1,9 @@
-import { hasActionableStatus, type FinancialRecord, type RecordType } from '@/api/records';
-import type { Permission } from '@/constants/permissions';
+import { hasActionableStatus, type FinancialRecord } from '@/api/records';
+import { ACTION_PERMISSIONS } from '@/constants/permissions';
 import { selectLatestRecord } from '@/redux/records/trackedRecordsSlice';
 import { selectCompanyId, selectHasPermission } from '@/redux/session/sessionSlice';
 import type { RootState } from '@/redux/types';
 import { selectUnconfirmedEntry } from './unconfirmedActionsSlice';
-
-const ACTION_PERMISSIONS: Record<RecordType, Permission> = {
-    spb: 'spb.approve',
-    pix: 'pix.pay',
-    settlement: 'settlement.cancel'
-};
 
 /**
  * What a screen may offer for a record's financial action.

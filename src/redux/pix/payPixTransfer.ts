@@ -25,7 +25,7 @@ export function getPinHint(t: TFunction, rejection: Rejection): string | undefin
         return t('pix.pin.lockedHint');
     }
     const count = rejection.attemptsRemaining;
-    return count === undefined ? undefined : t('auth.code.attemptsRemaining', { count });
+    return count === undefined ? undefined : t('common.attemptsRemaining', { count });
 }
 
 /** `pin` stays in this closure, so that it reaches no action and no state. */

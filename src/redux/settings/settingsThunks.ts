@@ -33,9 +33,10 @@ export function saveServerConfig(
             return 'failed';
         }
         // Every secret is stored with its database scope, so one that survives a failed removal is never sent.
-        await dispatch(signOut());
-        await settleToBoolean(services.secureStorage.clear());
+        const removals = [dispatch(signOut()), settleToBoolean(services.secureStorage.clear())];
+        // Nothing is awaited in between, or a sign-in to the previous database could still finish.
         dispatch(setServerConfig(serverConfig));
+        await Promise.all(removals);
         return 'saved';
     };
 }

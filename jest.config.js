@@ -34,6 +34,7 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
     testTimeout: 60_000,
+    maxWorkers: '100%',
     projects: [
         createPlatformProject('ios', ['<rootDir>/(src|tests)/**/*.test.ts?(x)']),
         createPlatformProject('android', [

@@ -1,6 +1,9 @@
 import { UsageError } from './terminal';
 
-/** Returns an https address without a query, fragment or trailing slash. Errors omit `address`, which may hold a password. */
+/**
+ * Returns an https address without a query, fragment or trailing slash. Errors omit `address`, which may hold a
+ * password. The app's own parser needs react-native-url-polyfill, which does not load in Node.
+ */
 export function parseAddress(address: string): string {
     const trimmedAddress = address.trim();
     const url = URL.parse(trimmedAddress.includes('://') ? trimmedAddress : `https://${trimmedAddress}`);

@@ -7,8 +7,8 @@ import {
     type RecordQuery
 } from '@/api/records';
 import type { Session } from '@/api/schemas';
-import { MAX_PERIOD_ROW_COUNT, SUMMARY_FUTURE_DAYS, SUMMARY_PAST_DAYS } from '@/constants/limits';
-import { addDays, getCalendarDate } from '@/util/calendarDate';
+import { MAX_PERIOD_ROW_COUNT } from '@/constants/limits';
+import { getCalendarDate, getSummaryRange } from '@/util/calendarDate';
 import { OPERATIONS } from '../openapi/operations';
 import { checkAttachment } from './attachmentCheck';
 import type { CallRunner } from './callRunner';
@@ -93,7 +93,7 @@ async function checkList(runner: CallRunner, query: RecordQuery): Promise<Financ
 /** Reads every permitted list of every company over the period of the Menu's summary. */
 export async function checkRecords(runner: CallRunner, { companies, permissions }: Session): Promise<void> {
     const today = getCalendarDate(Date.now());
-    const filters = { from: addDays(today, -SUMMARY_PAST_DAYS), to: addDays(today, SUMMARY_FUTURE_DAYS) };
+    const filters = getSummaryRange(today);
     let records: FinancialRecord[] = [];
     for (const recordType of ['spb', 'pix', 'settlement'] as const) {
         const { path, access } = LIST_OPERATIONS[recordType];

@@ -1,3 +1,17 @@
+/** The `code` values that change what the app does next. */
+export const REJECTION_CODES = {
+    databaseNotFound: 'DATABASE_NOT_FOUND',
+    codeAlreadyUsed: 'CODE_ALREADY_USED',
+    challengeExpired: 'CHALLENGE_EXPIRED',
+    alreadyApproved: 'ALREADY_APPROVED',
+    alreadyCanceled: 'ALREADY_CANCELED',
+    invalidStatus: 'INVALID_STATUS',
+    invalidPin: 'INVALID_PIN',
+    pinLocked: 'PIN_LOCKED',
+    invalidReason: 'INVALID_REASON',
+    invalidPassword: 'INVALID_PASSWORD'
+} as const;
+
 /** A 4xx other than 408 with a valid error body, or a 401 to a request without an access token. */
 export interface Rejection {
     kind: 'rejected';

@@ -67,25 +67,3 @@ export function getRecordName(record: FinancialRecord): string {
 export function hasActionableStatus(record: FinancialRecord): boolean {
     return record.status === (record.recordType === 'settlement' ? 'active' : 'pending');
 }
-
-/** The name and the account or key that the money goes to. */
-export function getRecipientDetails(record: FinancialRecord): string[] {
-    switch (record.recordType) {
-        case 'spb':
-            return [record.beneficiaryName, record.bankCode, record.branch, record.account];
-        case 'pix':
-            return [record.receiverName, record.pixKey];
-        case 'settlement':
-            return [record.description, record.account];
-    }
-}
-
-export function hasSameRecipient(record: FinancialRecord, otherRecord: FinancialRecord): boolean {
-    const otherDetails = getRecipientDetails(otherRecord);
-    return getRecipientDetails(record).every((detail, index) => detail === otherDetails[index]);
-}
-
-/** Whether two versions of a record agree on everything that the user confirms. */
-export function hasSameTerms(record: FinancialRecord, otherRecord: FinancialRecord): boolean {
-    return record.amountCents === otherRecord.amountCents && hasSameRecipient(record, otherRecord);
-}

@@ -58,6 +58,8 @@ export const layout = {
     inputHeight: 52,
     minTargetSize: 44,
     maxFontScale: 2,
+    /** Titles and buttons that never scroll grow less, to leave room for the content. */
+    maxFrameFontScale: 1.3,
     /** Below these window sizes, measured in units of the user's text size, layouts become compact. */
     shortWindowHeight: 640,
     narrowWindowWidth: 350

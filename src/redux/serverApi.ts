@@ -9,7 +9,7 @@ type ReadThunk = (...parameters: never[]) => Promise<ApiResult<unknown, ReadErro
 
 /** An endpoint's `query` returns a thunk, so that every read shares the session and reconciliation logic. */
 const dispatchReadThunk: BaseQueryFn<ReadThunk, unknown, ReadError> = (readThunk, { dispatch }) =>
-    dispatch<ReturnType<ReadThunk>>(readThunk as () => ReturnType<ReadThunk>);
+    dispatch(readThunk as () => unknown) as ReturnType<ReadThunk>;
 
 /** Each domain adds its reads with `injectEndpoints`. Actions are thunks, since their arguments can hold secrets. */
 export const serverApi = createApi({

@@ -14,8 +14,8 @@ export function createAppStore(services: PlatformServices) {
         i18n: createI18n(resolveLanguage('system', services.locale.getLanguageTags())),
         secrets: { credentials: null, challenge: null },
         getNextSequence: () => ++sequence,
-        waitForOfflineCache: () => persistor,
-        flushOfflineCache: () => persistor.then((rehydrated) => rehydrated.flush())
+        waitForOfflineCache: () => persistorPromise,
+        flushOfflineCache: () => persistorPromise.then((persistor) => persistor.flush())
     };
     const store = configureStore({
         reducer: createRootReducer(services.storage),
@@ -28,8 +28,8 @@ export function createAppStore(services: PlatformServices) {
                 serializableCheck: false
             }).concat(serverApi.middleware)
     });
-    const persistor = new Promise<Persistor>((resolve) => {
-        const rehydrating = persistStore(store, null, () => resolve(rehydrating));
+    const persistorPromise = new Promise<Persistor>((resolve) => {
+        const persistor = persistStore(store, null, () => resolve(persistor));
     });
     return { store, i18n: context.i18n };
 }

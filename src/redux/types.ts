@@ -3,14 +3,12 @@ import type { i18n } from 'i18next';
 
 import type { PlatformServices } from '@/services/platformServices';
 import type { createRootReducer } from './rootReducer';
+import type { Account } from './session/sessionStorage';
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 
-export interface PendingChallenge {
+interface PendingChallenge extends Account {
     challengeId: string;
-    apiUrl: string;
-    databaseId: string;
-    username: string;
 }
 
 export interface ThunkContext {

@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+import { SUMMARY_FUTURE_DAYS, SUMMARY_PAST_DAYS } from '@/constants/limits';
+
 /** A day as `YYYY-MM-DD`, independent of any time zone. String order is chronological order. */
 export type CalendarDate = string;
 
@@ -35,4 +37,9 @@ export function isDateInRange(date: CalendarDate, { from, to }: DateRange): bool
 
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
     return dayjs(date).add(monthCount, 'month').format(CALENDAR_DATE_FORMAT);
+}
+
+/** The period that the pending summary covers. */
+export function getSummaryRange(today: CalendarDate): DateRange {
+    return { from: addDays(today, -SUMMARY_PAST_DAYS), to: addDays(today, SUMMARY_FUTURE_DAYS) };
 }

@@ -15,7 +15,7 @@ import {
     waitForNotice
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { advanceClock, getRequests } from '../support/testEnvironment';
+import { addCleanupTask, advanceClock, getRequests } from '../support/testEnvironment';
 
 const INVALID_CODE = '012345';
 const RATE_LIMIT_FAULT: Fault = {
@@ -124,7 +124,8 @@ describe('second factor', () => {
         await openCodeScreen();
         const cells = screen.UNSAFE_getByType(CodeInput).parent;
         const transforms = new Set<string>();
-        setInterval(() => transforms.add(JSON.stringify(getAnimatedStyle(cells))), 16);
+        const intervalId = setInterval(() => transforms.add(JSON.stringify(getAnimatedStyle(cells))), 16);
+        addCleanupTask(() => clearInterval(intervalId));
 
         await enterCode(INVALID_CODE);
 

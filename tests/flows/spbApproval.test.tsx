@@ -45,7 +45,7 @@ describe('the confirmation', () => {
         const { serverTransfer } = await renderDetail();
         serverTransfer.amountCents = 990_000;
         await pressButton('Approve');
-        await screen.findByText('The amount was R$ 1.500,00.');
+        await screen.findByText('Amount: from R$ 1.500,00 to R$ 9.900,00');
         expect(getConfirmButton()).toBeDisabled();
 
         await pressButton('I have checked the new details');
@@ -54,7 +54,7 @@ describe('the confirmation', () => {
     });
 
     test.each([
-        [{ account: '777-7' }, /^The recipient was Moinho/],
+        [{ account: '777-7' }, /^Account: from \S+ to 777-7$/],
         [{ status: 'canceled' }, /^The status changed to “Canceled”/],
         [{ date: '2027-02-01' }, /^The server no longer lists this record/]
     ])('says so and stays disabled after the change %j', async (changes, expectedMessage) => {

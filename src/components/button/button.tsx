@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icon/icon';
 import { AppText } from '@/components/text/appText';
@@ -44,14 +44,20 @@ export function Button({
             onPress={() => onPress()}
             style={[styles.button, styles[variant], isCompact && styles.compact, isDimmed && styles.disabled, style]}
         >
-            {hasSpinner ? (
-                <ActivityIndicator aria-hidden color={colors[color]} />
-            ) : (
-                icon && <Icon name={icon} color={color} />
-            )}
-            <AppText variant={isCompact ? 'body' : 'button'} color={color} isBold align="center">
-                {label}
-            </AppText>
+            {/* The label keeps its space under the spinner, so that the button does not change size. */}
+            <View style={[styles.label, hasSpinner && styles.hidden]}>
+                {icon && <Icon name={icon} color={color} />}
+                <AppText
+                    variant={isCompact ? 'body' : 'button'}
+                    color={color}
+                    isBold
+                    align="center"
+                    maxFontSizeMultiplier={isCompact ? layout.maxFontScale : layout.maxFrameFontScale}
+                >
+                    {label}
+                </AppText>
+            </View>
+            {hasSpinner && <ActivityIndicator aria-hidden color={colors[color]} style={StyleSheet.absoluteFill} />}
         </Touchable>
     );
 }
@@ -59,16 +65,15 @@ export function Button({
 const styles = StyleSheet.create({
     button: {
         minHeight: layout.buttonHeight,
-        flexDirection: 'row',
-        alignItems: 'center',
         justifyContent: 'center',
-        gap: 10,
         paddingHorizontal: 14,
         paddingVertical: 5,
         borderRadius: layout.controlRadius,
         borderWidth: 1,
         borderColor: 'transparent'
     },
+    label: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
+    hidden: { opacity: 0 },
     compact: { minHeight: 48, paddingHorizontal: 24 },
     primary: { backgroundColor: colors.primary },
     secondary: { borderColor: colors.border },

@@ -5,7 +5,7 @@ import { AppText } from '@/components/text/appText';
 import { colors, layout } from '@/constants/theme';
 import { Card } from './card';
 
-export interface Field {
+interface Field {
     label: string;
     value: string;
     /** A second, smaller line below the value. */
@@ -28,14 +28,13 @@ export function FieldTable({ fields, isSunken }: { fields: Field[]; isSunken?: b
                         <View style={styles.values}>
                             <AppText
                                 variant="label"
-                                align="right"
                                 color={emphasis === 'muted' ? 'textMuted' : 'text'}
                                 isBold={emphasis === 'bold'}
                             >
                                 {value}
                             </AppText>
                             {caption ? (
-                                <AppText variant="caption" color="textMuted" align="right">
+                                <AppText variant="caption" color="textMuted">
                                     {caption}
                                 </AppText>
                             ) : null}
@@ -53,6 +52,13 @@ const styles = StyleSheet.create({
     sunken: { backgroundColor: colors.background },
     row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 12 },
     divided: { borderTopWidth: 1, borderTopColor: colors.divider },
-    texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: layout.gap, rowGap: 2 },
-    values: { flexGrow: 1, maxWidth: '100%', gap: 2 }
+    texts: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: layout.gap,
+        rowGap: 2
+    },
+    values: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 }
 });

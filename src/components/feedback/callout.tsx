@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TextButton, type ButtonAction } from '@/components/button/textButton';
 import { Icon, type IconName } from '@/components/icon/icon';
 import { AppText } from '@/components/text/appText';
 import { getTint, layout } from '@/constants/theme';
-import { useIosAnnouncement } from './useIosAnnouncement';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
     info: { color: 'link', icon: 'info' },
@@ -23,9 +23,14 @@ interface CalloutProps {
 /** A message that stays beside the content it is about, unlike a notice. */
 export function Callout({ tone, icon, title, message, action }: CalloutProps) {
     const { color, icon: defaultIcon } = TONES[tone];
-    useIosAnnouncement(tone === 'error' ? (title ?? message) : undefined);
+    const { fontScale } = useWindowDimensions();
+    useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
     return (
-        <View aria-live="polite" style={[styles.callout, { backgroundColor: getTint(color) }]}>
+        <View
+            aria-live={tone === 'error' ? 'off' : 'polite'}
+            collapsable={false}
+            style={[styles.callout, { backgroundColor: getTint(color) }]}
+        >
             <Icon name={icon ?? defaultIcon} size={18} color={color} />
             <View style={styles.content}>
                 {title !== undefined && (
@@ -37,7 +42,7 @@ export function Callout({ tone, icon, title, message, action }: CalloutProps) {
                     {message}
                 </AppText>
                 {action && (
-                    <View style={styles.action}>
+                    <View style={fontScale <= 1 && styles.compactAction}>
                         <TextButton {...action} color={color} />
                     </View>
                 )}
@@ -49,5 +54,5 @@ export function Callout({ tone, icon, title, message, action }: CalloutProps) {
 const styles = StyleSheet.create({
     callout: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: layout.controlRadius },
     content: { flex: 1 },
-    action: { marginTop: -8, marginBottom: -12 }
+    compactAction: { marginTop: -8, marginBottom: -12 }
 });

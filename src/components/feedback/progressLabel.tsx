@@ -5,7 +5,7 @@ import { colors } from '@/constants/theme';
 
 export function ProgressLabel({ label }: { label: string }) {
     return (
-        <View aria-live="polite" style={styles.row}>
+        <View aria-live="polite" collapsable={false} style={styles.row}>
             <ActivityIndicator aria-hidden color={colors.link} />
             <AppText variant="small" color="textSecondary">
                 {label}

@@ -19,7 +19,7 @@ export interface StateMessageProps {
 export function StateMessage({ icon, color = 'link', title, message, action }: StateMessageProps) {
     const { isShort } = useWindowClass();
     return (
-        <View aria-live="polite" style={[styles.container, !isShort && styles.spacious]}>
+        <View aria-live="polite" collapsable={false} style={[styles.container, !isShort && styles.spacious]}>
             <View style={[styles.circle, { padding: isShort ? 8 : 14, backgroundColor: `${colors[color]}0d` }]}>
                 <View style={[styles.circle, { padding: isShort ? 14 : 24, backgroundColor: getTint(color) }]}>
                     <Icon name={icon} size={isShort ? 28 : 40} color={color} />

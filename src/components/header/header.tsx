@@ -33,7 +33,12 @@ export function Header({ title, leading, trailing, children }: HeaderProps) {
                 {leading ?? <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />}
                 {isShort && (
                     <View style={styles.compactTitle}>
-                        <AppText role="heading" variant="cardAmount" numberOfLines={2}>
+                        <AppText
+                            role="heading"
+                            variant="cardAmount"
+                            numberOfLines={2}
+                            maxFontSizeMultiplier={layout.maxFrameFontScale}
+                        >
                             {title}
                         </AppText>
                         {isStacked && trailing}

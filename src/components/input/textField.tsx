@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { useIosAnnouncement } from '@/components/feedback/useIosAnnouncement';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { AppText } from '@/components/text/appText';
 import { colors, fonts, layout, typography } from '@/constants/theme';
 
@@ -30,7 +30,7 @@ export function TextField(props: TextFieldProps) {
         ...inputProps
     } = props;
     const [isFocused, setIsFocused] = useState(false);
-    useIosAnnouncement(errorMessage);
+    useAnnouncement(errorMessage);
 
     return (
         <View style={styles.field}>
@@ -64,7 +64,7 @@ export function TextField(props: TextFieldProps) {
                 {trailing}
             </View>
             {errorMessage ? (
-                <AppText aria-live="polite" variant="small" color="errorText">
+                <AppText variant="small" color="errorText">
                     {errorMessage}
                 </AppText>
             ) : null}

@@ -75,6 +75,7 @@ export function SheetFrame({ controller, label, isBusy = false, children }: Shee
             <View
                 role="dialog"
                 aria-modal
+                accessibilityViewIsModal
                 aria-label={label}
                 onAccessibilityEscape={requestClose}
                 style={[styles.dialog, isClosing && styles.closing]}

@@ -1,9 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-actions-sheet';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useScrollHandlers } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { AppText } from '@/components/text/appText';
-import { layout } from '@/constants/theme';
+import { colors, layout } from '@/constants/theme';
 
 export interface SheetContentProps {
     title: string;
@@ -14,28 +16,42 @@ export interface SheetContentProps {
 }
 
 export function SheetContent({ title, children, footer }: SheetContentProps) {
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
+    const scrollHandlers = useScrollHandlers<LegacyScrollView>();
+    const [viewportHeight, setViewportHeight] = useState(0);
+    const [contentHeight, setContentHeight] = useState(0);
+    useAnnouncement(title);
 
     return (
         <>
-            <ScrollView
+            {/* Gesture Handler 3's ScrollView ignores `simultaneousHandlers`, so the sheet's swipe would cancel scrolling. */}
+            <LegacyScrollView
+                {...scrollHandlers}
+                onLayout={({ nativeEvent }) => {
+                    scrollHandlers.onLayout();
+                    setViewportHeight(nativeEvent.layout.height);
+                }}
+                onContentSizeChange={(_width, height) => setContentHeight(height)}
+                bounces={false}
                 keyboardShouldPersistTaps="handled"
                 indicatorStyle="white"
+                persistentScrollbar
                 contentContainerStyle={styles.content}
             >
-                <AppText role="heading" variant="sheetTitle">
+                <AppText role="heading" variant="sheetTitle" maxFontSizeMultiplier={layout.maxFrameFontScale}>
                     {title}
                 </AppText>
                 {children}
-            </ScrollView>
-            <View style={styles.footer}>{footer}</View>
+            </LegacyScrollView>
+            <View style={[styles.footer, contentHeight - viewportHeight > layout.gap && styles.overflowEdge]}>
+                {footer}
+            </View>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { gap: layout.gap, paddingHorizontal: layout.gutter, paddingTop: 10 },
-    footer: { gap: layout.gap, paddingHorizontal: layout.gutter, paddingVertical: layout.gap }
+    content: { gap: layout.gap, paddingHorizontal: layout.gutter, paddingTop: 8, paddingBottom: 4 },
+    footer: { gap: layout.gap, paddingHorizontal: layout.gutter, paddingTop: 10, paddingBottom: layout.gap },
+    // Shows that the content continues below the footer.
+    overflowEdge: { boxShadow: `0 -1px 0 ${colors.border}, 0 -14px 14px -8px ${colors.backdrop}` }
 });

@@ -18,6 +18,8 @@ export function AppText({ variant = 'body', color = 'text', isBold, align, style
         <Text
             maxFontSizeMultiplier={Math.min(layout.maxFontScale, MAX_SCALED_FONT_SIZE / textStyle.fontSize)}
             style={[styles.text, textStyle, isBold && styles.bold, { color: colors[color], textAlign: align }, style]}
+            // Text, unlike View, does not map `aria-live`.
+            accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
             {...textProps}
         />
     );

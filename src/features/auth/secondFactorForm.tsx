@@ -52,11 +52,14 @@ export function SecondFactorForm({ username, wasTrustRejected }: RouteParams['Se
     );
 
     // The keyboard returns after the authenticator app, the help sheet and a rejected code.
-    const isAppActive = useAppSelector((state) => state.app.status === 'active');
-    const isInputVisible = useIsFocused() && isAppActive && !helpSheet.isMounted;
+    const isInForeground = useAppSelector((state) => state.app.status !== 'background');
+    const isInputVisible = useIsFocused() && isInForeground && !helpSheet.isMounted;
     useEffect(() => {
         if (isInputVisible) {
             inputRef.current?.focus();
+        } else {
+            // Android hides the keyboard without a blur, and `focus` does nothing on a focused input.
+            inputRef.current?.blur();
         }
     }, [isInputVisible, attemptsRemaining]);
 

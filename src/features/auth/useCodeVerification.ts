@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApiError, Rejection } from '@/api/apiError';
+import { REJECTION_CODES, type ApiError, type Rejection } from '@/api/apiError';
 import { formatApiError } from '@/api/errorMessages';
 import { MAX_CLOCK_SKEW_MS, MAX_CODE_ATTEMPTS, VERIFICATION_CODE_LENGTH } from '@/constants/limits';
 import type { NoticeType } from '@/constants/notices';
@@ -59,12 +59,12 @@ export function useCodeVerification(shouldRemember: boolean, onCodeRejected: () 
         }
         dispatch(showNotice('error', message || t('auth.code.incorrect')));
         onCodeRejected();
-        const isReused = errorCode === 'CODE_ALREADY_USED';
+        const isReused = errorCode === REJECTION_CODES.codeAlreadyUsed;
         setHint(isReused ? { kind: 'alreadyUsed' } : getClockSkewHint(sentAt, clock.getTime(), serverTime));
     }
 
     function handleError(error: ApiError, sentAt: number) {
-        if (error.kind === 'rejected' && error.code === 'CHALLENGE_EXPIRED') {
+        if (error.kind === 'rejected' && error.code === REJECTION_CODES.challengeExpired) {
             returnToLogin('warning', t('auth.code.challengeExpired'));
         } else if (error.kind === 'rejected' && error.status === 401) {
             handleRejectedCode(error, sentAt);

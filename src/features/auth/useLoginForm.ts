@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApiError } from '@/api/apiError';
+import { REJECTION_CODES, type ApiError } from '@/api/apiError';
 import { formatApiError } from '@/api/errorMessages';
 import { MAX_CREDENTIAL_LENGTH } from '@/constants/limits';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -39,7 +39,7 @@ export function useLoginForm() {
         const isBare401 = error.kind === 'rejected' && error.status === 401 && error.message === '';
         dispatch(showNotice('error', isBare401 ? t('auth.invalidCredentials') : formatApiError(t, error)));
         applyRateLimit(error);
-        if (error.kind === 'rejected' && error.code === 'DATABASE_NOT_FOUND') {
+        if (error.kind === 'rejected' && error.code === REJECTION_CODES.databaseNotFound) {
             navigation.navigate('Settings');
         }
     }

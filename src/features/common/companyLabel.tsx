@@ -18,7 +18,12 @@ export function CompanyLabel({ companyId }: { companyId: string }) {
     return (
         <View style={styles.row}>
             <Icon name="company" size={15} color="textSecondary" />
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={layout.maxFrameFontScale}
+            >
                 {company.name}
             </AppText>
         </View>

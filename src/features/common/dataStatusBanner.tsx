@@ -7,6 +7,8 @@ import { Icon } from '@/components/icon/icon';
 import { AppText } from '@/components/text/appText';
 import { colors, getTint, layout } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
+import { useAutomaticRetry } from './useAutomaticRetry';
 
 /** The state of the read behind a screen. Actions are disabled while `isOffline`. */
 export interface DataStatus {
@@ -18,34 +20,54 @@ export interface DataStatus {
     refetch: () => Promise<unknown>;
 }
 
-/** Shown below the header when the data on screen could not be refreshed. */
+/** A quicker refresh shows no banner, which would move the rows under the user's finger. */
+const SLOW_READ_THRESHOLD_MS = 1_500;
+
+const APPEARANCES = {
+    offline: { color: 'warning', icon: 'wifiOff' },
+    refreshFailed: { color: 'errorText', icon: 'circleAlert' },
+    refreshing: { color: 'link', icon: 'clock' }
+} as const;
+
+/** Shown below the header when the data on screen could not be refreshed, or its refresh is slow. */
 export function DataStatusBanner({ status }: { status: DataStatus }) {
     const { t } = useTranslation();
     const { formatTimestamp } = useDateFormat();
     const { isOffline, isFetching, error, readAt, refetch } = status;
-    if (readAt === undefined || (!isOffline && !error)) {
+    const isSlow = useHasElapsed(SLOW_READ_THRESHOLD_MS, isFetching);
+    useAutomaticRetry(status);
+    const cause = (isOffline && 'offline') || (error && 'refreshFailed') || (isSlow && 'refreshing');
+    if (readAt === undefined || !cause) {
         return null;
     }
-    const color = isOffline ? 'warning' : 'errorText';
+    const { color, icon } = APPEARANCES[cause];
 
     return (
-        <View aria-live="polite" style={[styles.banner, { backgroundColor: getTint(color) }]}>
-            <Icon name={isOffline ? 'wifiOff' : 'circleAlert'} size={18} color={color} />
+        <View aria-live="polite" collapsable={false} style={[styles.banner, { backgroundColor: getTint(color) }]}>
+            <Icon name={icon} size={18} color={color} />
             <View style={styles.texts}>
                 <AppText variant="small" color={color} isBold>
-                    {t(isOffline ? 'common.offline' : 'common.refreshFailed')}
+                    {t(`common.${cause}`)}
                 </AppText>
                 <AppText variant="small" color={color}>
                     {t('common.dataFrom', { time: formatTimestamp(readAt) })}
                 </AppText>
             </View>
             {isFetching && <ActivityIndicator aria-hidden color={colors[color]} />}
-            <TextButton label={t('common.retry')} color={color} onPress={() => void refetch()} />
+            {cause !== 'refreshing' && (
+                <TextButton label={t('common.retry')} color={color} onPress={() => void refetch()} />
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    banner: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: layout.gutter },
+    banner: {
+        minHeight: layout.minTargetSize,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        paddingHorizontal: layout.gutter
+    },
     texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingVertical: 4 }
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FinancialRecord } from '@/api/records';
 import type { BadgeProps } from '@/components/feedback/badge';
 import { selectActionAvailability } from '@/redux/financialActions/actionAvailability';
-import { getStatusLabel } from '@/redux/financialActions/actionNotices';
+import { getStatusLabel } from '@/redux/financialActions/recordStatus';
 import { useAppSelector } from '@/redux/hooks';
 
 export const STATUS_APPEARANCES: Record<FinancialRecord['status'], Omit<BadgeProps, 'label'>> = {

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { hasActionableStatus, type RecordFilters } from '@/api/records';
-import { SUMMARY_FUTURE_DAYS, SUMMARY_PAST_DAYS } from '@/constants/limits';
 import { useOfflineStatus } from '@/hooks/useOfflineStatus';
 import { usePermission } from '@/hooks/usePermission';
 import { useSnapshot } from '@/hooks/useSnapshot';
@@ -11,11 +10,11 @@ import { useAppSelector } from '@/redux/hooks';
 import { getRecordSnapshotName, recordSnapshotSchema } from '@/redux/offlineCache/recordSnapshots';
 import { useGetPendingRecordsQuery } from '@/redux/records/recordQueries';
 import { getReadError } from '@/redux/serverApi';
-import { addDays, type CalendarDate } from '@/util/calendarDate';
+import { getSummaryRange, type CalendarDate } from '@/util/calendarDate';
 import type { DataStatus } from './dataStatusBanner';
 
 export function getPendingQuery(recordType: 'spb' | 'pix', companyId: string, today: CalendarDate) {
-    const range = { from: addDays(today, -SUMMARY_PAST_DAYS), to: addDays(today, SUMMARY_FUTURE_DAYS) };
+    const range = getSummaryRange(today);
     const filters: RecordFilters =
         recordType === 'spb' ? { ...range, hideClosed: true } : { ...range, status: 'pending' };
     return { recordType, companyId, filters };

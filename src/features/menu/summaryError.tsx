@@ -20,7 +20,7 @@ export function SummaryError({ error, onRetry }: { error: ReadError; onRetry: ()
     const { t } = useTranslation();
     const { icon, title, message } = describeSummaryError(t, error);
     return (
-        <View aria-live="polite" style={styles.container}>
+        <View aria-live="polite" collapsable={false} style={styles.container}>
             <View style={styles.title}>
                 <Icon name={icon} size={22} />
                 <AppText variant="sheetTitle">{title}</AppText>

@@ -6,11 +6,12 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/services/servicesContext';
 
 /** The Menu stays mounted below the other screens, so RTK Query's refetch on mount does not cover a return to it. */
-export function useRefetchOnFocus({ readAt, refetch }: DataStatus) {
+export function useRefetchOnFocus({ readAt, error, refetch }: DataStatus) {
     const navigation = useAppNavigation();
     const { clock } = useServices();
     const refetchStaleData = useEffectEvent(() => {
-        if (readAt !== undefined && clock.getTime() - readAt >= STALE_DATA_AGE_MS) {
+        const isStale = readAt !== undefined && clock.getTime() - readAt >= STALE_DATA_AGE_MS;
+        if (error ? error.kind !== 'tooManyRows' : isStale) {
             void refetch();
         }
     });

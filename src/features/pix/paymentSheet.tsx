@@ -9,23 +9,30 @@ import { useShakeAnimation } from '@/components/input/useShakeAnimation';
 import type { SheetController } from '@/components/sheet/useSheet';
 import { MIN_PIN_LENGTH } from '@/constants/limits';
 import { ActionConfirmSheet } from '@/features/common/action/actionConfirmSheet';
+import { useActionAvailability } from '@/hooks/useActionAvailability';
 import { useCompany } from '@/hooks/useCompany';
-import { selectActionAvailability } from '@/redux/financialActions/actionAvailability';
-import { useAppDispatch, useAppSelector } from '@/redux/hooks';
-import { canRetryPin, payPixTransfer } from '@/redux/pix/payPixTransfer';
+import { useAppDispatch } from '@/redux/hooks';
+import { canRetryPin, isPinLocked, payPixTransfer } from '@/redux/pix/payPixTransfer';
 import { useServices } from '@/services/servicesContext';
 import { formatAmount } from '@/util/amount';
+import { formatTaxId } from '@/util/taxId';
 import { PinIndicator } from './pinIndicator';
 import { PinKeypad } from './pinKeypad';
 import { formatPixKey } from './pixKey';
 
-export function PaymentSheet({ controller, transfer }: { controller: SheetController; transfer: PixTransfer }) {
+interface PaymentSheetProps {
+    controller: SheetController;
+    transfer: PixTransfer;
+    onAttempt: (isPinLocked: boolean) => void;
+}
+
+export function PaymentSheet({ controller, transfer, onAttempt }: PaymentSheetProps) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { lifecycle } = useServices();
     const { shakeStyle, startShake } = useShakeAnimation();
     const company = useCompany(transfer.companyId);
-    const canPay = useAppSelector((state) => selectActionAvailability(state, transfer) === 'available');
+    const canPay = useActionAvailability(transfer) === 'available';
     const [pin, setPin] = useState('');
     const [pinRejection, setPinRejection] = useState<Rejection>();
 
@@ -35,6 +42,7 @@ export function PaymentSheet({ controller, transfer }: { controller: SheetContro
     async function sendPayment() {
         const outcome = await dispatch(payPixTransfer(transfer, pin));
         setPin('');
+        onAttempt(outcome.kind === 'rejected' && isPinLocked(outcome.rejection));
         if (outcome.kind === 'rejected' && canRetryPin(outcome.rejection)) {
             setPinRejection(outcome.rejection);
             startShake();
@@ -63,13 +71,13 @@ export function PaymentSheet({ controller, transfer }: { controller: SheetContro
             <FieldTable
                 isSunken
                 fields={[
-                    { label: t('actions.amount'), value: formatAmount(transfer.amountCents), emphasis: 'bold' },
+                    { label: t('actions.terms.amount'), value: formatAmount(transfer.amountCents), emphasis: 'bold' },
                     {
                         label: t('actions.to'),
                         value: transfer.receiverName,
                         caption: formatPixKey(transfer.pixKey).text
                     },
-                    { label: t('actions.from'), value: company.name }
+                    { label: t('actions.from'), value: company.name, caption: formatTaxId(company.taxId) }
                 ]}
             />
         </ActionConfirmSheet>

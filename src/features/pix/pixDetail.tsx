@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PixTransfer } from '@/api/schemas';
 import { FieldTable } from '@/components/card/fieldTable';
+import { Callout } from '@/components/feedback/callout';
 import { useSheet } from '@/components/sheet/useSheet';
 import { RecordActionFooter } from '@/features/common/action/recordActionFooter';
 import { CopyButton } from '@/features/common/copyButton';
@@ -19,6 +21,7 @@ export function PixDetail({ detail }: { detail: RecordDetail<PixTransfer> }) {
     const { t } = useTranslation();
     const { formatDate } = useDateFormat();
     const paymentSheet = useSheet();
+    const [isPinLocked, setIsPinLocked] = useState(false);
     const transfer = detail.record;
     const { pixKey, endToEndId, lastSyncAt, status } = transfer;
     const company = useCompany(transfer.companyId);
@@ -40,12 +43,15 @@ export function PixDetail({ detail }: { detail: RecordDetail<PixTransfer> }) {
                     )
                 }
             >
+                {isPinLocked && (
+                    <Callout tone="error" icon="lock" title={t('pix.pin.locked')} message={t('pix.pin.lockedHint')} />
+                )}
                 <FieldTable
                     fields={[
                         {
-                            label: t(keyType ? `pix.keyLabels.${keyType}` : 'pix.key'),
+                            label: t(keyType ? `pix.keyLabels.${keyType}` : 'actions.terms.pixKey'),
                             value: keyText,
-                            trailing: <CopyButton label={t('pix.key')} text={pixKey} />
+                            trailing: <CopyButton label={t('actions.terms.pixKey')} text={pixKey} />
                         },
                         {
                             label: t('pix.endToEndId'),
@@ -62,7 +68,9 @@ export function PixDetail({ detail }: { detail: RecordDetail<PixTransfer> }) {
                     ]}
                 />
             </RecordDetailLayout>
-            {paymentSheet.isMounted && <PaymentSheet controller={paymentSheet} transfer={transfer} />}
+            {paymentSheet.isMounted && (
+                <PaymentSheet controller={paymentSheet} transfer={transfer} onAttempt={setIsPinLocked} />
+            )}
         </>
     );
 }

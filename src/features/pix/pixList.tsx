@@ -33,7 +33,11 @@ export function PixList() {
             callout={(!status || status === 'pending') && <OutsideRangeCallout list={list} />}
             emptyState={{
                 title: t('lists.noTransfers'),
-                message: status && t('pix.otherStatusesHidden', { status: t(`statuses.pix.${status}`) })
+                message: status && t('pix.otherStatusesHidden', { status: t(`statuses.pix.${status}`) }),
+                action: status && {
+                    label: t('pix.showAllStatuses'),
+                    onPress: () => list.setOptions({ status: undefined })
+                }
             }}
         >
             <StatusChips list={list} />

@@ -47,7 +47,7 @@ export function AccountSheet({ controller, account = '', seenAccounts, onApply }
             }
         >
             <TextField
-                label={t('actions.account')}
+                label={t('actions.terms.account')}
                 placeholder={t('settlements.accountFilter.placeholder')}
                 variant="sunken"
                 returnKeyType="search"

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { REJECTION_CODES } from '@/api/apiError';
 import { hasActionableStatus } from '@/api/records';
 import type { Settlement } from '@/api/schemas';
 import { FieldTable } from '@/components/card/fieldTable';
@@ -58,7 +59,8 @@ export function CancellationSheets({ reasonSheet, settlement }: CancellationShee
 
     async function sendCancellation() {
         const outcome = await dispatch(cancelSettlement(settlement, reason));
-        shouldOpenOtherSheetRef.current = outcome.kind === 'rejected' && outcome.rejection.code === 'INVALID_REASON';
+        shouldOpenOtherSheetRef.current =
+            outcome.kind === 'rejected' && outcome.rejection.code === REJECTION_CODES.invalidReason;
         return outcome;
     }
 
@@ -94,7 +96,7 @@ export function CancellationSheets({ reasonSheet, settlement }: CancellationShee
                         value: settlement.description,
                         caption: formatDate(settlement.settledAt, 'date')
                     },
-                    { label: t('actions.account'), value: settlement.account },
+                    { label: t('actions.terms.account'), value: settlement.account },
                     { label: t('settlements.company'), value: company.name, caption: formatTaxId(company.taxId) },
                     { label: t('settlements.cancellation.reason'), value: reason }
                 ]}

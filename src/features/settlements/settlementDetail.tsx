@@ -37,7 +37,7 @@ export function SettlementDetail({ detail }: { detail: RecordDetail<Settlement> 
             >
                 <FieldTable
                     fields={[
-                        { label: t('actions.account'), value: settlement.account },
+                        { label: t('actions.terms.account'), value: settlement.account },
                         {
                             label: scheduleLabel,
                             value: settlement.scheduleId,

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import type { Settlement } from '@/api/schemas';
+import { filterRecords } from '@/features/common/list/filterRecords';
 import type { RecordList } from '@/features/common/list/useRecordList';
-import { filterRecords } from '@/features/common/list/useRecordSearch';
 import { trimInputText } from './inputText';
 
 const SEARCH_DEBOUNCE_MS = 350;
@@ -11,9 +11,9 @@ function getSearchText({ description, scheduleId }: Settlement): string {
     return `${description} ${scheduleId}`;
 }
 
-/** Sends the search text to the server, debounced. Offline, it narrows the cached rows and sends the text on reconnection. */
+/** Sends the search text to the server, debounced. Without a network, it narrows the cached rows instead. */
 export function useSettlementSearch(list: RecordList<'settlement'>) {
-    const { isOffline } = list.status;
+    const isDisconnected = !list.canChangeFilters;
     const serverText = list.query.filters.text ?? '';
     // Null until the user types, so that the field shows an offline snapshot's own text.
     const [typedText, setTypedText] = useState<string | null>(null);
@@ -21,14 +21,14 @@ export function useSettlementSearch(list: RecordList<'settlement'>) {
     const applyText = useEffectEvent((text: string) => list.setOptions({ text: text || undefined }));
 
     useEffect(() => {
-        if (requestedText === null || isOffline) {
+        if (requestedText === null || isDisconnected) {
             return;
         }
         const timeoutId = setTimeout(() => applyText(requestedText), SEARCH_DEBOUNCE_MS);
         return () => clearTimeout(timeoutId);
-    }, [requestedText, isOffline]);
+    }, [requestedText, isDisconnected]);
 
-    const localText = isOffline && requestedText !== serverText ? requestedText : null;
+    const localText = isDisconnected && requestedText !== serverText ? requestedText : null;
     const records = useMemo(
         () => (list.records && localText ? filterRecords(list.records, localText, getSearchText) : list.records),
         [list.records, localText]

@@ -38,7 +38,7 @@ export function ApprovalSheet({ controller, transfer }: { controller: SheetContr
                 isSunken
                 fields={[
                     { label: t('actions.to'), value: transfer.beneficiaryName },
-                    { label: t('actions.account'), value: formatBankAccount(transfer) },
+                    { label: t('actions.terms.account'), value: formatBankAccount(transfer) },
                     { label: t('actions.from'), value: company.name, caption: formatTaxId(company.taxId) },
                     { label: t('actions.date'), value: formatDate(transfer.date, 'date') }
                 ]}

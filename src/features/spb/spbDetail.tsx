@@ -6,6 +6,7 @@ import { useSheet } from '@/components/sheet/useSheet';
 import { RecordActionFooter } from '@/features/common/action/recordActionFooter';
 import { RecordDetailLayout } from '@/features/common/detail/recordDetailLayout';
 import type { RecordDetail } from '@/features/common/detail/useRecordDetail';
+import { useActionAvailability } from '@/hooks/useActionAvailability';
 import { useCompany } from '@/hooks/useCompany';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { ApprovalSheet } from './approvalSheet';
@@ -18,6 +19,7 @@ export function SpbDetail({ detail }: { detail: RecordDetail<SpbTransfer> }) {
     const { formatDate } = useDateFormat();
     const approvalSheet = useSheet();
     const transfer = detail.record;
+    const isWithheld = useActionAvailability(transfer) === 'withheld';
     const company = useCompany(transfer.companyId);
 
     return (
@@ -29,12 +31,12 @@ export function SpbDetail({ detail }: { detail: RecordDetail<SpbTransfer> }) {
                 footer={<RecordActionFooter detail={detail} label={t('spb.approve')} onPress={approvalSheet.open} />}
             >
                 {transfer.status === 'pending' && <DuplicateWarning transfer={transfer} />}
-                <TransferProgress status={transfer.status} />
+                {!isWithheld && <TransferProgress status={transfer.status} />}
                 <FieldTable
                     fields={[
-                        { label: t('spb.bank'), value: formatBank(transfer.bankCode) },
-                        { label: t('spb.branch'), value: transfer.branch },
-                        { label: t('actions.account'), value: transfer.account }
+                        { label: t('actions.terms.bank'), value: formatBank(transfer.bankCode) },
+                        { label: t('actions.terms.branch'), value: transfer.branch },
+                        { label: t('actions.terms.account'), value: transfer.account }
                     ]}
                 />
                 <FieldTable

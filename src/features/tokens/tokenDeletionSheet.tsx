@@ -58,6 +58,14 @@ export function TokenDeletionSheet({ controller, tokens, isOffline }: TokenDelet
         }
     }
 
+    function getPasswordError() {
+        if (isPasswordTooLong) {
+            return t('auth.inputTooLong');
+        }
+        const wasRejected = step === 'invalidPassword' && password === '' && !controller.isClosing;
+        return wasRejected ? t('tokens.deletion.invalidPassword') : undefined;
+    }
+
     function renderWarning() {
         // Both warnings say that nothing was sent, which is false once a request has left.
         if (isDeleting || controller.isClosing) {
@@ -89,8 +97,7 @@ export function TokenDeletionSheet({ controller, tokens, isOffline }: TokenDelet
                             value={password}
                             onChangeText={setPassword}
                             onSubmitEditing={confirmDeletion}
-                            isInvalid={step === 'invalidPassword' && password === '' && !controller.isClosing}
-                            errorMessage={isPasswordTooLong ? t('auth.inputTooLong') : undefined}
+                            errorMessage={getPasswordError()}
                         />
                     )}
                     <SheetButtons

@@ -21,7 +21,10 @@ export const batch = {
     duplicates_one: '{{count}} transfer may be a duplicate.',
     duplicates_other: '{{count}} transfers may be duplicates.',
     currentStatus: 'Its status is now “{{status}}”.',
-    biometricsFailed: 'Your identity was not confirmed. Nothing was sent.',
+    biometrics: {
+        failed: 'Your identity was not confirmed. Nothing was sent.',
+        unavailable: 'Biometrics are locked or have changed. Nothing was sent. Sign in again to approve in batches.'
+    },
     sending: 'Approving…',
     progress: '{{finishedCount}} of {{count}}',
     keepOpen: 'Keep Rubrica open. Leaving the app or going offline stops the batch.',
@@ -30,7 +33,8 @@ export const batch = {
     allApproved_other: '{{count}} transfers approved',
     someApproved_one: '{{approvedCount}} of {{count}} transfer approved',
     someApproved_other: '{{approvedCount}} of {{count}} transfers approved',
-    hasUnconfirmed: 'Another may have gone through.',
+    hasUnconfirmed: 'One is unconfirmed and may have gone through.',
+    stopped: 'Those marked “Not sent” were not approved by this batch.',
     approvedTotal: 'Total approved',
     results: {
         approved: 'Approved',

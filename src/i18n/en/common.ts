@@ -17,6 +17,7 @@ export const common = {
     copied: 'Copied',
     offline: 'Offline',
     refreshFailed: 'Not updated',
+    refreshing: 'Updating',
     dataFrom: 'Showing data from {{time}}',
     switchCompany: 'Switch company',
     durations: {

@@ -33,7 +33,7 @@ export const errors = {
     },
     offline: {
         title: 'Offline',
-        message: 'Nothing is saved on this phone yet. Check your connection and your VPN.'
+        message: 'This list is not saved on this phone. Check your connection and your VPN.'
     },
     forbidden: {
         title: 'No access',

@@ -25,5 +25,5 @@ export const lists = {
     snapshotIncomplete: 'Connect to see the rest of this period.',
     noTransfers: 'No transfers in this period',
     noMatches: 'Nothing matches your search',
-    noMatchesHint: 'Check the spelling, or try another period.'
+    noMatchesHint: 'The search covers {{range}}.'
 };

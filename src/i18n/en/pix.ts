@@ -5,8 +5,8 @@ export const pix = {
     statusFilter: 'Status',
     allStatuses: 'All',
     otherStatusesHidden: 'Only the status “{{status}}” is shown.',
+    showAllStatuses: 'Show all statuses',
     syncedAt: 'Synced {{time}}',
-    key: 'PIX key',
     keyTypes: { cpf: 'CPF', cnpj: 'CNPJ', phone: 'Phone', email: 'Email', evp: 'Random key' },
     keyLabels: {
         cpf: 'PIX key (CPF)',
@@ -28,6 +28,7 @@ export const pix = {
         digitCount: 'Digits entered: {{digitCount}}',
         deleteDigit: 'Delete last digit',
         invalid: 'Incorrect PIN',
+        locked: 'Payments are locked',
         lockedHint: 'Ask your system administrator to unlock your PIN.'
     },
     sync: {

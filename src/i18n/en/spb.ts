@@ -4,8 +4,6 @@ export const spb = {
     hideClosed: 'Hide completed/canceled',
     searchLabel: 'Name, purpose or amount',
     closedHidden: 'Completed and canceled transfers are hidden.',
-    bank: 'Bank',
-    branch: 'Branch',
     branchNumber: 'Branch\u00A0{{branch}}',
     accountNumber: 'Account\u00A0{{account}}',
     createdBy: 'Created by',

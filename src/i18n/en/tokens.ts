@@ -27,6 +27,7 @@ export const tokens = {
         prompt_other: 'Delete {{count}} tokens',
         biometricsFailed: 'Biometrics not confirmed. Nothing was deleted.',
         biometricsUnavailable: 'Biometrics are unavailable. Enter the password you sign in with.',
+        invalidPassword: 'That was not your password. Type it again.',
         usePassword: 'Use password instead'
     },
     results: {

@@ -7,5 +7,7 @@ export const appLock: typeof english = {
         'A biometria está indisponível ou mudou neste celular desde que você entrou. Entre novamente com sua senha.',
     prompt: 'Desbloquear o Rubrica',
     unlock: 'Desbloquear',
+    unseenResult:
+        'O Rubrica foi bloqueado antes de mostrar o resultado da sua última operação. Entre e confira a situação dela.',
     signInAgain: 'Entrar novamente'
 };

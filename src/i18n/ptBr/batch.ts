@@ -23,7 +23,10 @@ export const batch: typeof english = {
     duplicates_one: '{{count}} transferência pode estar em duplicidade.',
     duplicates_other: '{{count}} transferências podem estar em duplicidade.',
     currentStatus: 'A situação agora é “{{status}}”.',
-    biometricsFailed: 'Sua identidade não foi confirmada. Nada foi enviado.',
+    biometrics: {
+        failed: 'Sua identidade não foi confirmada. Nada foi enviado.',
+        unavailable: 'A biometria está bloqueada ou mudou. Nada foi enviado. Entre novamente para aprovar em lote.'
+    },
     sending: 'Aprovando…',
     progress: '{{finishedCount}} de {{count}}',
     keepOpen: 'Mantenha o Rubrica aberto. Sair do aplicativo ou ficar sem conexão interrompe o lote.',
@@ -32,13 +35,14 @@ export const batch: typeof english = {
     allApproved_other: '{{count}} transferências aprovadas',
     someApproved_one: '{{approvedCount}} de {{count}} transferência aprovada',
     someApproved_other: '{{approvedCount}} de {{count}} transferências aprovadas',
-    hasUnconfirmed: 'Outra pode ter sido aprovada.',
+    hasUnconfirmed: 'Uma ficou sem confirmação e pode ter sido aprovada.',
+    stopped: 'As marcadas como “Não processada” não foram aprovadas neste lote.',
     approvedTotal: 'Total aprovado',
     results: {
         approved: 'Aprovada',
         alreadyApproved: 'Já aprovada',
         rejected: 'Recusada',
         unconfirmed: 'Sem confirmação',
-        notSent: 'Não enviada'
+        notSent: 'Não processada'
     }
 };

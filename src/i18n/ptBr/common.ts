@@ -2,11 +2,11 @@ import type { common as english } from '@/i18n/en/common';
 
 export const common: typeof english = {
     back: 'Voltar',
-    done: 'Concluir',
+    done: 'Fechar',
     cancel: 'Cancelar',
     dismiss: 'Dispensar',
-    retry: 'Repetir',
-    tryAgain: 'Tentar de novo',
+    retry: 'Atualizar',
+    tryAgain: 'Tentar novamente',
     loading: 'Carregando',
     search: 'Buscar',
     clearSearch: 'Limpar busca',
@@ -19,6 +19,7 @@ export const common: typeof english = {
     copied: 'Copiado',
     offline: 'Sem conexão',
     refreshFailed: 'Não atualizado',
+    refreshing: 'Atualizando',
     dataFrom: 'Dados de {{time}}',
     switchCompany: 'Trocar de empresa',
     durations: {

@@ -15,7 +15,7 @@ export const errors: typeof english = {
     },
     timeout: {
         title: 'O servidor demorou a responder',
-        message: 'Verifique sua conexão e a VPN e tente de novo.'
+        message: 'Verifique sua conexão e a VPN e tente novamente.'
     },
     redirected: {
         title: 'O endereço do servidor mudou',
@@ -23,19 +23,19 @@ export const errors: typeof english = {
     },
     httpError: {
         title: 'Erro no servidor',
-        message: 'O servidor respondeu com o erro {{status}}. Tente de novo em alguns minutos ou avise a TI.'
+        message: 'O servidor respondeu com o erro {{status}}. Tente novamente em alguns minutos ou avise a TI.'
     },
     invalidResponse: {
         title: 'Resposta inesperada',
-        message: 'O servidor enviou algo que o Rubrica não consegue ler. Tente de novo ou avise a TI.'
+        message: 'O servidor enviou algo que o Rubrica não consegue ler. Tente novamente ou avise a TI.'
     },
     tooManyRows: {
-        title: 'Registros demais',
+        title: 'Muitos registros',
         message: 'Este período tem mais de 10.000 registros. Escolha um período menor.'
     },
     offline: {
         title: 'Sem conexão',
-        message: 'Ainda não há dados salvos neste celular. Verifique sua conexão e a VPN.'
+        message: 'Esta lista não está salva neste celular. Verifique sua conexão e a VPN.'
     },
     forbidden: {
         title: 'Sem acesso',

@@ -26,6 +26,6 @@ export const lists: typeof english = {
     searchIncomplete: 'Os resultados podem estar incompletos',
     snapshotIncomplete: 'Conecte-se para ver o restante do período.',
     noTransfers: 'Nenhuma transferência neste período',
-    noMatches: 'Nada corresponde à busca',
-    noMatchesHint: 'Confira a grafia ou tente outro período.'
+    noMatches: 'Nenhum resultado encontrado',
+    noMatchesHint: 'Período da busca: {{range}}.'
 };

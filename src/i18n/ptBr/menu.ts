@@ -26,10 +26,10 @@ export const menu: typeof english = {
     tokensCaption: 'Dispositivos e sessões',
     noModules: 'Nenhum módulo habilitado para o seu perfil',
     noCompany: 'Nenhuma empresa está vinculada ao seu perfil.',
-    requestAccess: 'Peça acesso ao administrador do sistema e entre de novo.',
+    requestAccess: 'Peça acesso ao administrador do sistema e entre novamente.',
     company: 'Empresa',
     searchCompanies: 'Buscar empresas',
     noCompanyMatches: 'Nenhuma empresa com esse nome ou CNPJ.',
-    countRange: 'Contagem de {{range}}',
+    countRange: 'Pendências de {{range}}',
     appVersion: 'Rubrica {{version}}'
 };

@@ -7,8 +7,8 @@ export const pix: typeof english = {
     statusFilter: 'Situação',
     allStatuses: 'Todos',
     otherStatusesHidden: 'A lista mostra apenas a situação “{{status}}”.',
+    showAllStatuses: 'Ver todas as situações',
     syncedAt: 'Consulta: {{time}}',
-    key: 'Chave Pix',
     keyTypes: { cpf: 'CPF', cnpj: 'CNPJ', phone: 'Celular', email: 'E-mail', evp: 'Chave aleatória' },
     keyLabels: {
         cpf: 'Chave Pix (CPF)',
@@ -29,13 +29,14 @@ export const pix: typeof english = {
         hint: 'De 4 a 6 dígitos',
         digitCount: 'Dígitos informados: {{digitCount}}',
         deleteDigit: 'Apagar último dígito',
-        invalid: 'Senha incorreta',
+        invalid: 'Senha de transação incorreta',
+        locked: 'Pagamentos bloqueados',
         lockedHint: 'Peça o desbloqueio ao administrador do sistema.'
     },
     sync: {
         label: 'Consultar no banco',
         cooldown: 'Nova consulta disponível em {{duration}}',
-        unchanged: 'Sem mudança: o Pix de {{amount}} para {{name}} continua {{status}}',
+        unchanged: 'Sem mudança: o Pix de {{amount}} para {{name}} continua com a situação “{{status}}”',
         incomplete: 'Não foi possível consultar o banco. Isso não afeta o pagamento.'
     }
 };

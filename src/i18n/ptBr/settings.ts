@@ -15,8 +15,8 @@ export const settings: typeof english = {
     selectedDatabase: 'Selecionada: {{name}}',
     save: 'Salvar',
     saveFailed:
-        'Não foi possível salvar neste celular. As configurações anteriores foram mantidas. Libere espaço e tente de novo.',
-    unreadableConfig: 'Não foi possível ler o servidor salvo. Informe o endereço de novo.',
+        'Não foi possível salvar neste celular. As configurações anteriores foram mantidas. Libere espaço e tente novamente.',
+    unreadableConfig: 'Não foi possível ler o servidor salvo. Informe o endereço novamente.',
     currentDatabase: 'Base de dados atual',
     savedOn: 'Salva em {{date}}',
     language: 'Idioma',
@@ -44,7 +44,7 @@ export const settings: typeof english = {
     lookupErrors: {
         offline: {
             title: 'Sem conexão',
-            message: 'Ative o Wi-Fi ou os dados móveis e tente de novo.'
+            message: 'Ative o Wi-Fi ou os dados móveis e tente novamente.'
         },
         unreachable: {
             title: 'Servidor inacessível',
@@ -52,7 +52,7 @@ export const settings: typeof english = {
         },
         timeout: {
             title: 'O servidor demorou a responder',
-            message: 'Não houve resposta em 20 segundos. Verifique a VPN e tente de novo.'
+            message: 'Não houve resposta em 20 segundos. Verifique a VPN e tente novamente.'
         },
         notAnApi: {
             title: 'Não há servidor financeiro neste endereço',
@@ -72,7 +72,7 @@ export const settings: typeof english = {
         },
         serverError: {
             title: 'Erro no servidor',
-            message: 'O servidor respondeu com o erro {{status}}. Tente de novo em alguns minutos ou avise a TI.'
+            message: 'O servidor respondeu com o erro {{status}}. Tente novamente em alguns minutos ou avise a TI.'
         },
         noDatabases: {
             title: 'Nenhuma base de dados neste servidor',
@@ -83,7 +83,7 @@ export const settings: typeof english = {
     change: {
         title: 'Trocar a base de dados?',
         message:
-            'Isso encerra sua sessão, apaga as listas salvas neste celular e esquece este dispositivo: o código de verificação será pedido de novo.',
+            'Isso encerra sua sessão, apaga as listas salvas neste celular e esquece este dispositivo: o código de verificação será pedido novamente.',
         current: 'Atual',
         next: 'Nova',
         confirm: 'Trocar base'

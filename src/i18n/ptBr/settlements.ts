@@ -30,8 +30,8 @@ export const settlements: typeof english = {
         open: 'Abrir {{name}}',
         tooLarge: 'Este anexo tem mais de {{limit}} MB. Abra-o no sistema financeiro.',
         interrupted: 'O download foi interrompido. Confira sua conexão e o espaço livre no celular.',
-        invalidFile: 'O servidor enviou um arquivo incompleto ou diferente. Tente de novo ou avise a TI.',
-        shareFailed: 'O celular não conseguiu abrir o anexo. Tente de novo.'
+        invalidFile: 'O servidor enviou um arquivo incompleto ou diferente. Tente novamente ou avise a TI.',
+        shareFailed: 'O celular não conseguiu abrir o anexo. Tente novamente.'
     },
     cancellation: {
         start: 'Cancelar baixa',
@@ -42,7 +42,7 @@ export const settlements: typeof english = {
         reasonTooLong: 'O motivo tem {{length}} caracteres. Reduza para {{limit}}.',
         continue: 'Continuar',
         confirmTitle: 'Cancelar esta baixa?',
-        warning: 'Cancelar o registro não traz o dinheiro de volta.',
-        confirm: 'Sim, cancelar'
+        warning: 'Cancelar a baixa não estorna o pagamento.',
+        confirm: 'Confirmar'
     }
 };

@@ -6,8 +6,6 @@ export const spb: typeof english = {
     hideClosed: 'Ocultar efetivadas/canceladas',
     searchLabel: 'Nome, finalidade ou valor',
     closedHidden: 'As transferências efetivadas e canceladas estão ocultas.',
-    bank: 'Banco',
-    branch: 'Agência',
     branchNumber: 'Agência\u00A0{{branch}}',
     accountNumber: 'Conta\u00A0{{account}}',
     createdBy: 'Incluído por',

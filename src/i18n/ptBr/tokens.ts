@@ -7,7 +7,7 @@ export const tokens: typeof english = {
     others: 'Outros',
     noOthers: 'Nenhum outro dispositivo está conectado.',
     empty: 'Nenhum token ativo',
-    emptyHint: 'Os dispositivos aparecem aqui depois de entrar na conta.',
+    emptyHint: 'Os dispositivos aparecem aqui após o primeiro acesso.',
     unnamed: 'Dispositivo sem nome',
     created: 'Criado em {{date}}',
     lastUsed: 'Último uso há {{duration}}',
@@ -29,12 +29,13 @@ export const tokens: typeof english = {
         prompt_other: 'Excluir {{count}} tokens',
         biometricsFailed: 'Biometria não confirmada. Nada foi excluído.',
         biometricsUnavailable: 'Biometria indisponível. Digite a senha que você usa para entrar.',
+        invalidPassword: 'A senha não confere. Digite novamente.',
         usePassword: 'Usar a senha'
     },
     results: {
         deleted_one: 'Token excluído: {{labels}}',
         deleted_other: '{{count}} tokens excluídos',
-        signedOut: 'Token excluído. Este dispositivo saiu da conta.',
+        signedOut: 'Token excluído. Este dispositivo foi desconectado.',
         notDeleted: 'Não foi possível excluir: {{labels}}',
         alreadyDeleted: 'Exclusão já realizada: {{labels}}',
         unlisted: 'O servidor não confirmou, mas a lista não mostra mais {{labels}}',

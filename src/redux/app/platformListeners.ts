@@ -32,8 +32,10 @@ export function startPlatformListeners(): AppThunk<() => void> {
             }
 
             function handleStatusChange(status: AppStatus) {
+                // Face ID and system dialogs only make the app `inactive`, which is not a return to it.
+                const wasInBackground = getState().appLock.backgroundStartTime !== null;
                 dispatch(setAppStatus({ status, time: services.clock.getTime() }));
-                if (status === 'active') {
+                if (status === 'active' && wasInBackground) {
                     dispatch(applyLanguage());
                     dispatch(runPeriodicChecks());
                     dispatch(onFocus());

@@ -1,7 +1,9 @@
+import { REJECTION_CODES } from '@/api/apiError';
 import { formatApiError } from '@/api/errorMessages';
 import { postSpbApproval } from '@/api/recordEndpoints';
 import type { SpbTransfer } from '@/api/schemas';
-import { getResultType, getStatusLabel, showRecordNotice } from '@/redux/financialActions/actionNotices';
+import { showRecordNotice } from '@/redux/financialActions/actionNotices';
+import { getResultType, getStatusLabel } from '@/redux/financialActions/recordStatus';
 import { sendFinancialAction } from '@/redux/financialActions/sendFinancialAction';
 import { selectUnconfirmedEntry } from '@/redux/financialActions/unconfirmedActionsSlice';
 import { showNotice } from '@/redux/notices/noticesSlice';
@@ -23,20 +25,19 @@ interface BatchOptions {
     onProgress: (finishedCount: number) => void;
 }
 
+const STATUS_BY_RESULT_TYPE = { success: 'approved', warning: 'unconfirmed', error: 'rejected' } as const;
+
 function approveTransfer(transfer: SpbTransfer): AppThunk<Promise<BatchResult>> {
     return async (dispatch, _getState, { i18n: { t } }) => {
         const outcome = await dispatch(sendFinancialAction(transfer, postSpbApproval));
         switch (outcome.kind) {
-            case 'accepted':
-                return getResultType(outcome.record) === 'success'
-                    ? { transfer, status: 'approved' }
-                    : {
-                          transfer,
-                          status: 'rejected',
-                          reason: t('batch.currentStatus', { status: getStatusLabel(t, outcome.record) })
-                      };
+            case 'accepted': {
+                const status = STATUS_BY_RESULT_TYPE[getResultType(outcome.record)];
+                const reason = t('batch.currentStatus', { status: getStatusLabel(t, outcome.record) });
+                return status === 'approved' ? { transfer, status } : { transfer, status, reason };
+            }
             case 'rejected':
-                if (outcome.rejection.code === 'ALREADY_APPROVED') {
+                if (outcome.rejection.code === REJECTION_CODES.alreadyApproved) {
                     return { transfer, status: 'alreadyApproved' };
                 }
                 return {

@@ -9,7 +9,7 @@ import { selectUnconfirmedEntry } from './unconfirmedActionsSlice';
  * What a screen may offer for a record's financial action.
  * `withheld`: the outcome of an earlier request is unknown. `none`: no permission, or the status allows no action.
  */
-export type ActionAvailability = 'available' | 'sending' | 'withheld' | 'none';
+type ActionAvailability = 'available' | 'sending' | 'withheld' | 'none';
 
 export function selectActionAvailability(state: RootState, record: FinancialRecord): ActionAvailability {
     const phase = selectUnconfirmedEntry(state, record)?.phase;

@@ -1,4 +1,4 @@
-import { isConflict, type Rejection } from '@/api/apiError';
+import { isConflict, REJECTION_CODES, type Rejection } from '@/api/apiError';
 import { formatApiError } from '@/api/errorMessages';
 import { getRecordLocator, type FinancialRecord } from '@/api/records';
 import { refreshRecordLists } from '@/redux/records/listRefresh';
@@ -10,9 +10,10 @@ import { sendFinancialAction, type ActionOutcome, type ActionRequest } from './s
 
 function reportRejection(record: FinancialRecord, rejection: Rejection, mayBeApplied: boolean): AppThunk {
     return (dispatch, _getState, { i18n: { t } }) => {
-        const type = mayBeApplied || rejection.code.startsWith('ALREADY_') ? 'warning' : 'error';
-        const message =
-            rejection.code === 'ALREADY_APPROVED' ? t('actions.alreadyApproved') : formatApiError(t, rejection);
+        const isAlreadyApproved = rejection.code === REJECTION_CODES.alreadyApproved;
+        const isAlreadyDone = isAlreadyApproved || rejection.code === REJECTION_CODES.alreadyCanceled;
+        const type = mayBeApplied || isAlreadyDone ? 'warning' : 'error';
+        const message = isAlreadyApproved ? t('actions.alreadyApproved') : formatApiError(t, rejection);
         dispatch(showRecordNotice(record, type, message));
         if (isConflict(rejection)) {
             void dispatch(refetchRecord(getRecordLocator(record)));

@@ -1,5 +1,6 @@
 import { isConflict, type ApiResult, type Rejection } from '@/api/apiError';
-import { getRecordKey, getRecordLocator, hasSameTerms, type FinancialRecord } from '@/api/records';
+import { getRecordKey, getRecordLocator, hasActionableStatus, type FinancialRecord } from '@/api/records';
+import { hasSameTerms } from '@/api/recordTerms';
 import type { Connection } from '@/api/request';
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { trackRecords } from '@/redux/records/trackedRecordsSlice';
@@ -106,7 +107,12 @@ export function sendFinancialAction<Item extends FinancialRecord>(
         const { data, error } = await request(client.connection, record, action.idempotencyKey);
         if (data && client.isCurrent()) {
             dispatch(trackRecords({ records: [data], sequence: getNextSequence(), readAt: services.clock.getTime() }));
-            await dispatch(releaseAction(action));
+            if (hasActionableStatus(data)) {
+                // Accepted but unchanged: the server may have queued it.
+                dispatch(setUnconfirmedEntry({ action, phase: 'unconfirmed' }));
+            } else {
+                await dispatch(releaseAction(action));
+            }
             return { kind: 'accepted', record: data };
         }
         if (error?.kind === 'rejected') {

@@ -12,7 +12,7 @@ import { getActionKey, type UnconfirmedAction } from './unconfirmedActionStorage
  * - `notFound`: the outcome is unknown, and the record is no longer listed under its date.
  * - `retryable`: a read begun after the hold showed no change. Only this phase allows the action again.
  */
-export type ActionPhase = 'sending' | 'unconfirmed' | 'notFound' | 'retryable';
+type ActionPhase = 'sending' | 'unconfirmed' | 'notFound' | 'retryable';
 
 export interface UnconfirmedEntry {
     action: UnconfirmedAction;
@@ -44,6 +44,12 @@ export const { restoreUnconfirmedActions, setUnconfirmedEntry, deleteUnconfirmed
 
 export function selectUnconfirmedEntry(state: RootState, record: RecordIdentity): UnconfirmedEntry | undefined {
     return state.session ? state.unconfirmedActions[getActionKey(state.session, record)] : undefined;
+}
+
+/** When an action that is offered again was last sent. */
+export function selectEarlierAttemptTime(state: RootState, record: RecordIdentity): number | undefined {
+    const entry = selectUnconfirmedEntry(state, record);
+    return entry?.phase === 'retryable' ? entry.action.sentAt : undefined;
 }
 
 /** The entries whose records the signed-in user may read. */

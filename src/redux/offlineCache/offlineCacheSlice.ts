@@ -7,7 +7,7 @@ import type { AppThunk, RootState } from '@/redux/types';
 /** Reserved for redux-persist's envelope and for each entry's `sizeBytes` field. */
 const ENTRY_OVERHEAD_BYTES = 100;
 
-export interface CacheEntry {
+interface CacheEntry {
     key: string;
     sizeBytes: number;
     /** Validated when it is used, so that the launch does not pay for lists that are never opened. */

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Rejection } from '@/api/apiError';
+import { REJECTION_CODES, type Rejection } from '@/api/apiError';
 import { formatApiError } from '@/api/errorMessages';
 import { postPixPayment } from '@/api/recordEndpoints';
 import type { PixTransfer } from '@/api/schemas';
@@ -11,12 +11,12 @@ import { createSessionClient } from '@/redux/session/sessionClient';
 import type { AppThunk } from '@/redux/types';
 
 /** A server may report the last attempt as `INVALID_PIN` with `attemptsRemaining` 0. */
-function isPinLocked({ code, attemptsRemaining }: Rejection): boolean {
-    return code === 'PIN_LOCKED' || attemptsRemaining === 0;
+export function isPinLocked({ code, attemptsRemaining }: Rejection): boolean {
+    return code === REJECTION_CODES.pinLocked || attemptsRemaining === 0;
 }
 
 export function canRetryPin(rejection: Rejection): boolean {
-    return rejection.code === 'INVALID_PIN' && !isPinLocked(rejection);
+    return rejection.code === REJECTION_CODES.invalidPin && !isPinLocked(rejection);
 }
 
 /** What the app adds to the server's message: whom to ask after a lockout, or the attempts remaining. */

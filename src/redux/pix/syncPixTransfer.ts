@@ -1,16 +1,12 @@
-import type { ApiError } from '@/api/apiError';
+import { REJECTION_CODES, type ApiError } from '@/api/apiError';
 import { formatApiError } from '@/api/errorMessages';
 import { postPixSync } from '@/api/recordEndpoints';
 import { getRecordKey, getRecordLocator, type FinancialRecord } from '@/api/records';
 import type { PixTransfer } from '@/api/schemas';
 import { PIX_SYNC_COOLDOWN_MS } from '@/constants/limits';
 import { selectIsConnected } from '@/redux/app/appSlice';
-import {
-    getResultType,
-    getStatusLabel,
-    reportRecordStatus,
-    showRecordNotice
-} from '@/redux/financialActions/actionNotices';
+import { reportRecordStatus, showRecordNotice } from '@/redux/financialActions/actionNotices';
+import { getResultType, getStatusLabel } from '@/redux/financialActions/recordStatus';
 import { refreshRecordLists } from '@/redux/records/listRefresh';
 import { refetchRecord } from '@/redux/records/recordRefetch';
 import { selectLatestRecord, trackRecords } from '@/redux/records/trackedRecordsSlice';
@@ -51,7 +47,7 @@ function reportSyncResult(previousTransfer: PixTransfer, record: FinancialRecord
 function reportSyncError(transfer: PixTransfer, error: ApiError): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { i18n: { t } }) => {
         // INVALID_STATUS usually means that the transfer was paid meanwhile, which answers the user's question.
-        const isOutdated = error.kind === 'rejected' && error.code === 'INVALID_STATUS';
+        const isOutdated = error.kind === 'rejected' && error.code === REJECTION_CODES.invalidStatus;
         const result = isOutdated ? await dispatch(refetchRecord(getRecordLocator(transfer))) : { error };
         if (result.data && result.data.status !== transfer.status) {
             dispatch(reportSyncResult(transfer, result.data));

@@ -3,7 +3,7 @@ import { copyWithStructuralSharing, type InfiniteData } from '@reduxjs/toolkit/q
 import type { FinancialRecord, RecordPage } from '@/api/records';
 import type { ObservedPage } from './recordReads';
 
-export type RecordPages = InfiniteData<ObservedPage, number>;
+type RecordPages = InfiniteData<ObservedPage, number>;
 
 /** Returns each record once, at its first position. New rows on the server shift the others to later pages. */
 export function flattenPages<Item extends FinancialRecord>(pages: RecordPage<Item>[], maxRowCount = Infinity): Item[] {

@@ -20,13 +20,13 @@ export const recordApi = serverApi.injectEndpoints({
                 );
             }
         }),
-        /** Every record of a period, for search and the duplicate check. */
+        /** Every record of a period, for search, "Select all" and the duplicate check. */
         getAllRecords: build.query<ObservedPage, RecordQuery>({
             queryFn: (query, { dispatch, signal }) =>
                 (dispatch as AppDispatch)(readAllPages(query, () => signal.aborted)),
             keepUnusedDataFor: 0
         }),
-        /** Every pending record of a period, for totals and counts. */
+        /** Every pending record of a period, for the summary. */
         getPendingRecords: build.query<ObservedPage, RecordQuery>({
             query: (query) => readAllPages(query),
             transformResponse: (page: ObservedPage) => ({ ...page, items: page.items.filter(hasActionableStatus) }),

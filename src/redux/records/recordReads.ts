@@ -17,16 +17,22 @@ import { trackRecords, type Observation } from './trackedRecordsSlice';
 
 export interface ObservedPage<Item extends FinancialRecord = FinancialRecord> extends RecordPage<Item>, Observation {}
 
+const TOO_MANY_ROWS_RESULT = { error: { kind: 'tooManyRows' } } as const;
+
 /** Every read of records passes through here, so that any read updates tracked records and resolves unknown outcomes. */
 export function readRecordPage<Type extends RecordType>(
     query: RecordQuery<Type>,
     page: number,
     sharedClient?: SessionClient | null
-): AppThunk<Promise<ApiResult<ObservedPage<RecordByType[Type]>>>> {
+): AppThunk<Promise<ApiResult<ObservedPage<RecordByType[Type]>, ReadError>>> {
     return async (dispatch, getState, { services, getNextSequence }) => {
         const client = sharedClient ?? dispatch(createSessionClient());
         if (!client) {
             return SESSION_EXPIRED_RESULT;
+        }
+        // Bounds a server that never ends its list.
+        if (page > MAX_PERIOD_PAGE_COUNT) {
+            return TOO_MANY_ROWS_RESULT;
         }
         const observation = { sequence: getNextSequence(), readAt: services.clock.getTime() };
         const { data, error } = await client.send((connection) => listRecords(connection, query, page));
@@ -55,7 +61,7 @@ export function readAllPages<Type extends RecordType>(
         const recordsById = new Map<string, RecordByType[Type]>();
         let firstPage: ObservedPage | undefined;
         let page = 1;
-        while (page <= MAX_PERIOD_PAGE_COUNT) {
+        while (true) {
             const { data, error } = await dispatch(readRecordPage(query, page, client));
             if (error) {
                 return { error };
@@ -63,13 +69,12 @@ export function readAllPages<Type extends RecordType>(
             firstPage ??= data;
             data.items.forEach((record) => recordsById.set(record.id, record));
             if (recordsById.size > MAX_PERIOD_ROW_COUNT) {
-                break;
+                return TOO_MANY_ROWS_RESULT;
             }
             if (data.nextPage === null || shouldStop?.(recordsById)) {
                 return { data: { ...firstPage, items: [...recordsById.values()], nextPage: data.nextPage } };
             }
             page = data.nextPage;
         }
-        return { error: { kind: 'tooManyRows' } };
     };
 }

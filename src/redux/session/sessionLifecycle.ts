@@ -1,5 +1,6 @@
 import { submitLogout } from '@/api/accountEndpoints';
 import type { Session } from '@/api/schemas';
+import { selectIsLocked } from '@/redux/app/appLockSlice';
 import { showNotice } from '@/redux/notices/noticesSlice';
 import { serverApi } from '@/redux/serverApi';
 import {
@@ -77,11 +78,16 @@ export function restoreSession(scope: DatabaseScope): AppThunk<Promise<void>> {
 
 /** Clears the session and the user's data from memory at once, then from disk. Keeps the device trust. */
 export function endSession(): AppThunk<Promise<unknown>> {
-    return (dispatch, _getState, { services, secrets, flushOfflineCache }) => {
+    return (dispatch, getState, { services, secrets, flushOfflineCache, i18n }) => {
+        const hasUnseenResult = selectIsLocked(getState()) && getState().notices.some(({ recordKey }) => recordKey);
         secrets.credentials = null;
         secrets.challenge = null;
         dispatch(clearSession());
         dispatch(serverApi.util.resetApiState());
+        if (hasUnseenResult) {
+            // It names no record, because Login is not behind the lock.
+            dispatch(showNotice('warning', i18n.t('appLock.unseenResult'), 'unseenResult'));
+        }
         return Promise.all([removeSession(services), flushOfflineCache(), settleToBoolean(services.files.removeAll())]);
     };
 }

@@ -13,7 +13,7 @@ import { selectCompanyId } from '@/redux/session/sessionSlice';
 import type { AppThunk } from '@/redux/types';
 import { settleToBoolean } from '@/util/promise';
 import { describeAttachmentFile } from './attachmentFile';
-import { transferAttachment, type TransferError } from './attachmentTransfer';
+import { downloadToDisk, type DownloadError } from './downloadToDisk';
 
 export interface DownloadedFile {
     relativePath: string;
@@ -25,7 +25,7 @@ interface DownloadOptions {
     onProgress: (bytesWritten: number) => void;
 }
 
-function formatTransferError(t: TFunction, error: Exclude<TransferError, { kind: 'canceled' }>): string {
+function formatDownloadError(t: TFunction, error: Exclude<DownloadError, { kind: 'canceled' }>): string {
     if (error.kind === 'invalidFile' || error.kind === 'interrupted') {
         return t(`settlements.attachments.${error.kind}`);
     }
@@ -60,7 +60,7 @@ export function downloadAttachment(
         const file = { relativePath: `${nanoid()}/${fileName}`, mimeType };
         const { url, headers } = buildAttachmentRequest(client.connection, settlement, attachment.id);
         const request = { url, headers, relativePath: file.relativePath, onProgress };
-        const error = await transferAttachment(services.files, attachment, request, signal);
+        const error = await downloadToDisk(services.files, attachment, request, signal);
 
         if (error?.kind === 'sessionExpired' && client.isCurrent()) {
             dispatch(expireSession());
@@ -71,7 +71,7 @@ export function downloadAttachment(
             return null;
         }
         if (error) {
-            dispatch(showNotice('error', formatTransferError(t, error)));
+            dispatch(showNotice('error', formatDownloadError(t, error)));
             return null;
         }
         return file;

@@ -1,5 +1,5 @@
 import { deleteToken } from '@/api/accountEndpoints';
-import { isConnectionError, type ApiError } from '@/api/apiError';
+import { isConnectionError, REJECTION_CODES, type ApiError } from '@/api/apiError';
 import type { Token } from '@/api/schemas';
 import { selectIsConnected } from '@/redux/app/appSlice';
 import { promptBiometrics } from '@/redux/app/biometricPrompt';
@@ -25,7 +25,7 @@ function createResult(token: Token, error: ApiError | undefined): DeletionResult
 }
 
 function hasInvalidPassword(result: DeletionResult): boolean {
-    return result.status === 'rejected' && result.rejection.code === 'INVALID_PASSWORD';
+    return result.status === 'rejected' && result.rejection.code === REJECTION_CODES.invalidPassword;
 }
 
 /** Stops at an invalid password, which could lock the account, and at a connection error, which would recur. */

@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Rejection } from '@/api/apiError';
 import type { FinancialRecord } from '@/api/records';
-import { Callout } from '@/components/feedback/callout';
 import { Sheet } from '@/components/sheet/sheet';
 import { SheetButtons } from '@/components/sheet/sheetButtons';
 import type { SheetController } from '@/components/sheet/useSheet';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDateFormat } from '@/hooks/useDateFormat';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
-import { getResultType } from '@/redux/financialActions/actionNotices';
+import { getResultType } from '@/redux/financialActions/recordStatus';
 import type { ActionOutcome } from '@/redux/financialActions/sendFinancialAction';
-import { selectUnconfirmedEntry } from '@/redux/financialActions/unconfirmedActionsSlice';
-import { useAppSelector } from '@/redux/hooks';
 import { ConfirmationMessage } from './confirmationMessage';
+import { EarlierAttemptWarning } from './earlierAttemptWarning';
 import { useConfirmation } from './useConfirmation';
 
 interface ActionConfirmSheetProps {
@@ -49,12 +45,9 @@ export function ActionConfirmSheet(props: ActionConfirmSheetProps) {
         onConfirm,
         isCorrectable
     } = props;
-    const { t } = useTranslation();
     const navigation = useAppNavigation();
-    const { formatTimestamp } = useDateFormat();
     const [isSending, runSend] = useExclusiveTask();
     const confirmation = useConfirmation(record);
-    const earlierEntry = useAppSelector((state) => selectUnconfirmedEntry(state, record));
 
     async function sendAction() {
         const outcome = await onConfirm();
@@ -91,13 +84,8 @@ export function ActionConfirmSheet(props: ActionConfirmSheetProps) {
             }
         >
             {isBlocked && <ConfirmationMessage confirmation={confirmation} record={record} />}
-            {earlierEntry?.phase === 'retryable' && (
-                <Callout
-                    tone="warning"
-                    message={t('actions.earlierAttempt', { time: formatTimestamp(earlierEntry.action.sentAt) })}
-                />
-            )}
             {children}
+            <EarlierAttemptWarning record={record} />
         </Sheet>
     );
 }

@@ -1,26 +1,11 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { getRecipientDetails, hasSameRecipient, type FinancialRecord } from '@/api/records';
+import type { FinancialRecord } from '@/api/records';
 import { Callout } from '@/components/feedback/callout';
-import { getStatusLabel } from '@/redux/financialActions/actionNotices';
-import { formatAmount } from '@/util/amount';
-import { joinDetails } from '@/util/text';
+import { getStatusLabel } from '@/redux/financialActions/recordStatus';
 import { FailedReadMessage } from './failedReadMessage';
+import { describeTermChanges } from './termChanges';
 import type { Confirmation } from './useConfirmation';
-
-export function describePreviousTerms(t: TFunction, record: FinancialRecord, previousRecord: FinancialRecord): string {
-    const sentences = [];
-    if (record.amountCents !== previousRecord.amountCents) {
-        sentences.push(t('actions.previousAmount', { amount: formatAmount(previousRecord.amountCents) }));
-    }
-    if (!hasSameRecipient(record, previousRecord)) {
-        sentences.push(
-            t('actions.previousRecipient', { recipient: joinDetails(...getRecipientDetails(previousRecord)) })
-        );
-    }
-    return sentences.join(' ');
-}
 
 /** Says why the action cannot be confirmed yet. */
 export function ConfirmationMessage({ confirmation, record }: { confirmation: Confirmation; record: FinancialRecord }) {
@@ -43,7 +28,7 @@ export function ConfirmationMessage({ confirmation, record }: { confirmation: Co
                 <Callout
                     tone="warning"
                     title={t('actions.termsChanged')}
-                    message={describePreviousTerms(t, record, confirmation.previousRecord)}
+                    message={describeTermChanges(t, confirmation.previousRecord, record)}
                     action={{ label: t('actions.acceptChanges'), onPress: confirmation.acceptChanges }}
                 />
             );

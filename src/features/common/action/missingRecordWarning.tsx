@@ -22,7 +22,7 @@ export function MissingRecordWarning({ action }: { action: UnconfirmedAction }) 
                 time: formatTimestamp(action.sentAt),
                 date: formatDate(action.date, 'date')
             })}
-            action={{ label: t('common.dismiss'), onPress: () => dispatch(clearUnconfirmedAction(action)) }}
+            action={{ label: t('actions.dismissMissing'), onPress: () => dispatch(clearUnconfirmedAction(action)) }}
         />
     );
 }

@@ -4,6 +4,7 @@ import { Callout } from '@/components/feedback/callout';
 import type { RecordDetail } from '@/features/common/detail/useRecordDetail';
 import { selectUnconfirmedEntry } from '@/redux/financialActions/unconfirmedActionsSlice';
 import { useAppSelector } from '@/redux/hooks';
+import { EarlierAttemptWarning } from './earlierAttemptWarning';
 import { MissingRecordWarning } from './missingRecordWarning';
 
 /** A detail's warning about an unknown outcome or a record that the server no longer lists. */
@@ -23,6 +24,7 @@ export function RecordWarning({ detail: { record, isMissing } }: { detail: Recor
                     message={t(`actions.${record.recordType}.unconfirmedMessage`)}
                 />
             )}
+            <EarlierAttemptWarning record={record} />
             {isMissing && <Callout tone="warning" message={t('actions.recordNotFound')} />}
         </>
     );

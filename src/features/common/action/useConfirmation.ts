@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import { getRecordLocator, hasActionableStatus, hasSameTerms, type FinancialRecord } from '@/api/records';
+import { getRecordLocator, hasActionableStatus, type FinancialRecord } from '@/api/records';
+import { hasSameTerms } from '@/api/recordTerms';
 import { refetchRecord } from '@/redux/records/recordRefetch';
 import { useFreshRead, type FailedRead } from './useFreshRead';
 

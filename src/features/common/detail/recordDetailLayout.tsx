@@ -13,6 +13,7 @@ import { RecordWarning } from '@/features/common/action/recordWarning';
 import { CompanyLabel } from '@/features/common/companyLabel';
 import { DataStatusBanner } from '@/features/common/dataStatusBanner';
 import { useRecordBadge } from '@/features/common/recordBadge';
+import { useActionAvailability } from '@/hooks/useActionAvailability';
 import type { RecordDetail } from './useRecordDetail';
 
 interface RecordDetailLayoutProps {
@@ -27,12 +28,14 @@ interface RecordDetailLayoutProps {
 
 export function RecordDetailLayout({ title, detail, caption, children, footer }: RecordDetailLayoutProps) {
     const { record, status } = detail;
+    const isWithheld = useActionAvailability(record) === 'withheld';
     const badge = useRecordBadge(record);
     return (
         <Screen>
             <Header title={title} trailing={<CompanyLabel companyId={record.companyId} />} />
             <DataStatusBanner status={status} />
-            <ScreenScroll onRefresh={status.refetch}>
+            {/* The key returns to the top, where the warning about an unknown outcome appears. */}
+            <ScreenScroll key={String(isWithheld)} onRefresh={status.refetch}>
                 <View style={styles.summary}>
                     <SplitRow>
                         <LargeAmount amountCents={record.amountCents} />

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '@/components/button/chip';
+import { Chip } from '@/components/button/chip';
 import { SearchField } from '@/components/input/searchField';
 import { useWindowClass } from '@/components/layout/useWindowClass';
 import { layout } from '@/constants/theme';
@@ -31,18 +31,28 @@ export function ListFilterBar({ list, onOpenPeriod, searchField, trailing }: Lis
     const [isSearchOpen, setIsSearchOpen] = useState(false);
     const range = formatRange(list.query.filters);
 
+    /** A field that mounted with text must stay open when the user deletes it. */
+    function changeSearchText(text: string) {
+        setIsSearchOpen(true);
+        searchField.onChangeText(text);
+    }
+
     if (isSearchOpen || searchField.value !== '') {
         return (
             <View style={styles.searchRow}>
                 <View style={styles.fill}>
-                    <SearchField {...searchField} onClose={isSearchOpen ? () => setIsSearchOpen(false) : undefined} />
+                    <SearchField
+                        {...searchField}
+                        onChangeText={changeSearchText}
+                        onClose={isSearchOpen ? () => setIsSearchOpen(false) : undefined}
+                    />
                 </View>
                 {trailing}
             </View>
         );
     }
     return (
-        <ChipRow>
+        <View style={styles.chipRow}>
             <Chip
                 icon="calendar"
                 hasDropdown
@@ -59,12 +69,13 @@ export function ListFilterBar({ list, onOpenPeriod, searchField, trailing }: Lis
             />
 
             {trailing && <View style={styles.trailing}>{trailing}</View>}
-        </ChipRow>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    searchRow: { flexDirection: 'row', alignItems: 'center', gap: layout.gap, marginBottom: 2 },
+    searchRow: { flexDirection: 'row', alignItems: 'center', gap: layout.gap, marginTop: 4, marginBottom: 2 },
+    chipRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
     fill: { flex: 1 },
     trailing: { marginLeft: 'auto' }
 });

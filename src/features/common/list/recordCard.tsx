@@ -12,6 +12,10 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { formatAmount } from '@/util/amount';
 import { joinDetails } from '@/util/text';
 
+// When less than these widths is left, the amount or badge moves to its own line instead of being cut.
+const MIN_NAME_WIDTH = 120;
+const MIN_DATE_LINE_WIDTH = 80;
+
 interface RecordCardProps {
     /** The result of `useLatestRecord`, not the list's row. */
     record: FinancialRecord;
@@ -27,7 +31,7 @@ interface RecordCardProps {
 
 export function RecordCard({ record, details, note, selection, onPress, onLongPress }: RecordCardProps) {
     const { formatDate } = useDateFormat();
-    const { isNarrow } = useWindowClass();
+    const { isNarrow, fontScale } = useWindowClass();
     const badge = useRecordBadge(record);
     const name = getRecordName(record);
     const amount = formatAmount(record.amountCents);
@@ -50,7 +54,11 @@ export function RecordCard({ record, details, note, selection, onPress, onLongPr
             )}
             <View style={styles.lines}>
                 <View style={styles.line}>
-                    <AppText isBold numberOfLines={isNarrow ? 2 : 1} style={styles.name}>
+                    <AppText
+                        isBold
+                        numberOfLines={isNarrow ? 2 : 1}
+                        style={[styles.leadingText, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+                    >
                         {name}
                     </AppText>
                     <AppText variant="cardAmount">{amount}</AppText>
@@ -63,7 +71,7 @@ export function RecordCard({ record, details, note, selection, onPress, onLongPr
                         variant="small"
                         color="textSecondary"
                         numberOfLines={isNarrow ? 2 : 1}
-                        style={styles.dateLine}
+                        style={[styles.leadingText, { flexBasis: MIN_DATE_LINE_WIDTH * fontScale }]}
                     >
                         {dateLine}
                     </AppText>
@@ -80,7 +88,5 @@ const styles = StyleSheet.create({
     lines: { flex: 1, gap: 2 },
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
     lastLine: { marginTop: 5 },
-    // When less than this width is left, the amount or badge moves to its own line instead of being cut.
-    name: { flexGrow: 1, flexBasis: 120 },
-    dateLine: { flexGrow: 1, flexBasis: 80 }
+    leadingText: { flexGrow: 1 }
 });

@@ -9,10 +9,11 @@ import { MissingRecordWarnings } from '@/features/common/action/missingRecordWar
 import { DataStatusBanner } from '@/features/common/dataStatusBanner';
 import { ReadErrorState } from '@/features/common/readErrorState';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useAppDispatch } from '@/redux/hooks';
 import { trackRecords } from '@/redux/records/trackedRecordsSlice';
+import { PaginationMessage } from './paginationMessage';
 import { RecordRows } from './recordRows';
-import { RemainderMessage } from './remainderMessage';
 import type { RecordList } from './useRecordList';
 
 const DETAIL_ROUTES = { spb: 'SpbDetail', pix: 'PixDetail', settlement: 'SettlementDetail' } as const;
@@ -43,8 +44,9 @@ export function RecordListContent<Type extends RecordType>({
 }: RecordListContentProps<Type>) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
+    const { formatRange } = useDateFormat();
     const navigation = useAppNavigation();
-    const { records, remainder, status } = list;
+    const { records, pagination, status } = list;
 
     // A ref keeps `openRecord` stable, so that a refresh does not re-render unchanged cards.
     const statusRef = useRef(status);
@@ -69,7 +71,7 @@ export function RecordListContent<Type extends RecordType>({
     );
 
     // A page can be empty and still have a successor. With no rows, there is no scrolling to load it.
-    const loadNextPage = records?.length === 0 && remainder.status === 'nextPage' ? remainder.load : undefined;
+    const loadNextPage = records?.length === 0 && pagination.status === 'nextPage' ? pagination.load : undefined;
     useEffect(() => void loadNextPage?.(), [loadNextPage, records]);
 
     function renderPlaceholder() {
@@ -80,15 +82,15 @@ export function RecordListContent<Type extends RecordType>({
                 <CardSkeleton variant="record" />
             );
         }
-        if (remainder.status !== 'none') {
-            return <RemainderMessage remainder={remainder} />;
+        if (pagination.status !== 'none') {
+            return <PaginationMessage pagination={pagination} />;
         }
         if (searchText.trim() !== '') {
             return (
                 <StateMessage
                     icon="search"
                     title={t('lists.noMatches')}
-                    message={t('lists.noMatchesHint')}
+                    message={`${t('lists.noMatchesHint', { range: formatRange(list.query.filters) })} ${emptyState.message ?? ''}`}
                     action={emptyState.action}
                 />
             );
@@ -109,7 +111,7 @@ export function RecordListContent<Type extends RecordType>({
                 <RecordRows
                     records={records}
                     renderRecord={renderRecord}
-                    remainder={remainder}
+                    pagination={pagination}
                     searchText={searchText}
                     header={callouts}
                     onRefresh={status.refetch}

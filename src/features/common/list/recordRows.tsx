@@ -6,8 +6,8 @@ import { getRecordDate, type FinancialRecord } from '@/api/records';
 import { useListScrollProps } from '@/components/layout/screenScroll';
 import type { CalendarDate } from '@/util/calendarDate';
 import { DayHeading } from './dayHeading';
-import { RemainderMessage } from './remainderMessage';
-import type { Remainder } from './useRecordList';
+import { PaginationMessage } from './paginationMessage';
+import type { Pagination } from './useRecordList';
 
 interface HeadingRow {
     recordType: 'heading';
@@ -39,7 +39,7 @@ interface RecordRowsProps<Item> {
     records: Item[];
     /** Keep its identity stable, or every mounted row re-renders with the screen. */
     renderRecord: (record: Item) => ReactElement;
-    remainder: Remainder;
+    pagination: Pagination;
     searchText: string;
     header: ReactNode;
     onRefresh: () => Promise<unknown>;
@@ -48,7 +48,7 @@ interface RecordRowsProps<Item> {
 export function RecordRows<Item extends FinancialRecord>({
     records,
     renderRecord,
-    remainder,
+    pagination,
     searchText,
     header,
     onRefresh
@@ -68,10 +68,10 @@ export function RecordRows<Item extends FinancialRecord>({
     useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchText]);
 
     // The state of a search goes above the matches, where it cannot be missed.
-    const isSearchPending = remainder.status === 'searching' || remainder.status === 'searchIncomplete';
-    const remainderMessage = (
+    const isSearchPending = pagination.status === 'searching' || pagination.status === 'searchIncomplete';
+    const paginationMessage = (
         <View style={styles.row}>
-            <RemainderMessage remainder={remainder} />
+            <PaginationMessage pagination={pagination} />
         </View>
     );
 
@@ -86,11 +86,11 @@ export function RecordRows<Item extends FinancialRecord>({
             ListHeaderComponent={
                 <>
                     {header}
-                    {isSearchPending && remainderMessage}
+                    {isSearchPending && paginationMessage}
                 </>
             }
-            ListFooterComponent={isSearchPending ? null : remainderMessage}
-            onEndReached={remainder.status === 'nextPage' ? remainder.load : undefined}
+            ListFooterComponent={isSearchPending ? null : paginationMessage}
+            onEndReached={pagination.status === 'nextPage' ? pagination.load : undefined}
             onEndReachedThreshold={1.5}
         />
     );

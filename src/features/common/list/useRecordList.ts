@@ -18,7 +18,7 @@ import { selectCompanyId } from '@/redux/session/sessionSlice';
 type FilterOptions = Omit<RecordFilters, 'from' | 'to'>;
 
 /** What lies beyond the rows on screen. `unavailable`: there are more rows, but only the server has them. */
-export type Remainder =
+export type Pagination =
     | { status: 'none' | 'unavailable' | 'searching' }
     | { status: 'nextPage'; load: () => unknown }
     | { status: 'nextPageFailed' | 'searchIncomplete'; error: ReadError; load: () => unknown };
@@ -28,7 +28,7 @@ export interface RecordList<Type extends RecordType = RecordType> {
     query: RecordQuery<Type>;
     /** Undefined while loading, and when `status.error` leaves nothing to show. */
     records: RecordByType[Type][] | undefined;
-    remainder: Remainder;
+    pagination: Pagination;
     status: DataStatus;
     canChangeFilters: boolean;
     setPeriod: (period: Period) => void;
@@ -43,38 +43,47 @@ function hasSameFilters(filters: RecordFilters, otherFilters: RecordFilters): bo
 /** The filters, pages and offline snapshot of one list, for the selected company. */
 export function useRecordList<Type extends RecordType>(
     recordType: Type,
-    initialOptions: FilterOptions = {}
+    defaultOptions: FilterOptions = {}
 ): RecordList<Type> {
     const companyId = useAppSelector(selectCompanyId);
     const today = useAppSelector(selectToday);
     const isConnected = useAppSelector(selectIsConnected);
-    const [period, setPeriod] = useState<Period>(DEFAULT_RANGE_DAYS);
-    const [options, setOptions] = useState(initialOptions);
-    const query = { recordType, companyId, filters: { ...options, ...resolvePeriod(period, today) } };
+    const [period, setPeriod] = useState<Period>();
+    const [options, setOptions] = useState<FilterOptions>();
+    const query = {
+        recordType,
+        companyId,
+        filters: { ...defaultOptions, ...options, ...resolvePeriod(period ?? DEFAULT_RANGE_DAYS, today) }
+    };
 
     const pagesQuery = useGetRecordPagesInfiniteQuery(query);
     const pages = pagesQuery.currentData?.pages;
     const queryError = getReadError(pagesQuery.error);
     const isPaging = pagesQuery.isFetchingNextPage || pagesQuery.isFetchNextPageError;
     const error = isPaging ? undefined : queryError;
-    const isOffline = useOfflineStatus(error, pages?.[0]?.sequence);
+    const isOffline = useOfflineStatus(error, pagesQuery.fulfilledTimeStamp);
 
     const storedSnapshot = useSnapshot(pages ? null : getRecordSnapshotName('list', query), recordSnapshotSchema);
+    // Filters that the user chose and can still change stay on screen after a timeout, with an error state.
+    const hasChosenFilters = period !== undefined || options !== undefined;
+    const acceptsOtherFilters = isOffline && !(hasChosenFilters && isConnected);
     const snapshot =
-        storedSnapshot && (isOffline || hasSameFilters(storedSnapshot.filters, query.filters))
+        storedSnapshot && (acceptsOtherFilters || hasSameFilters(storedSnapshot.filters, query.filters))
             ? storedSnapshot
             : undefined;
     const loadedRecords = useMemo(() => pages && flattenPages(pages), [pages]);
     const records = isForbiddenError(error) ? undefined : (loadedRecords ?? snapshot?.items);
 
-    function getRemainder(): Remainder {
+    const refetch = () => pagesQuery.refetch({ refetchCachedPages: false });
+
+    function getPagination(): Pagination {
         if (snapshot ? snapshot.isComplete : !pagesQuery.hasNextPage) {
             return { status: 'none' };
         }
-        if (isOffline || error) {
+        if (isOffline) {
             return { status: 'unavailable' };
         }
-        const load = pagesQuery.fetchNextPage;
+        const load = error ? refetch : pagesQuery.fetchNextPage;
         return queryError && !pagesQuery.isFetching
             ? { status: 'nextPageFailed', error: queryError, load }
             : { status: 'nextPage', load };
@@ -83,13 +92,13 @@ export function useRecordList<Type extends RecordType>(
     return {
         query: { ...query, filters: snapshot?.filters ?? query.filters },
         records: records as RecordByType[Type][] | undefined,
-        remainder: getRemainder(),
+        pagination: getPagination(),
         status: {
             isOffline,
             isFetching: pagesQuery.isFetching && !isPaging,
             error,
             readAt: records && (pages?.[0] ?? snapshot)?.readAt,
-            refetch: () => pagesQuery.refetch({ refetchCachedPages: false })
+            refetch
         },
         canChangeFilters: isConnected,
         setPeriod,

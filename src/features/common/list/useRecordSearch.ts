@@ -1,32 +1,10 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import type { FinancialRecord, RecordByType, RecordType } from '@/api/records';
+import type { RecordByType, RecordType } from '@/api/records';
 import { useGetAllRecordsQuery } from '@/redux/records/recordQueries';
 import { getReadError } from '@/redux/serverApi';
-import { createSearchMatcher, getAmountSearchText, normalizeSearchText } from '@/util/search';
-import type { RecordList, Remainder } from './useRecordList';
-
-const searchTextCache = new WeakMap<FinancialRecord, string>();
-
-/** Matches `searchText` against each record's amount and the text that `getText` returns. */
-export function filterRecords<Item extends FinancialRecord>(
-    records: Item[],
-    searchText: string,
-    getText: (record: Item) => string
-): Item[] {
-    if (searchText.trim() === '') {
-        return records;
-    }
-    const isMatch = createSearchMatcher(searchText);
-    return records.filter((record) => {
-        let recordText = searchTextCache.get(record);
-        if (recordText === undefined) {
-            recordText = `${normalizeSearchText(getText(record))} ${getAmountSearchText(record.amountCents)}`;
-            searchTextCache.set(record, recordText);
-        }
-        return isMatch(recordText);
-    });
-}
+import { filterRecords } from './filterRecords';
+import type { Pagination, RecordList } from './useRecordList';
 
 /** Narrows `list` to the matches of `searchText`. The server cannot search transfers, so this reads the whole period. */
 export function useRecordSearch<Type extends RecordType>(
@@ -36,7 +14,7 @@ export function useRecordSearch<Type extends RecordType>(
 ): RecordList<Type> {
     const deferredText = useDeferredValue(searchText.trim());
     const needsAllRecords =
-        deferredText !== '' && list.remainder.status !== 'none' && list.remainder.status !== 'unavailable';
+        deferredText !== '' && list.pagination.status !== 'none' && list.pagination.status !== 'unavailable';
     const allRecordsQuery = useGetAllRecordsQuery(list.query, { skip: !needsAllRecords });
     const allRecords = allRecordsQuery.currentData?.items as RecordByType[Type][] | undefined;
     const candidates = allRecords ?? list.records;
@@ -48,7 +26,7 @@ export function useRecordSearch<Type extends RecordType>(
         return { ...list, records };
     }
 
-    function getRemainder(): Remainder {
+    function getPagination(): Pagination {
         const error = getReadError(allRecordsQuery.error);
         if (error && !allRecordsQuery.isFetching) {
             return { status: 'searchIncomplete', error, load: allRecordsQuery.refetch };
@@ -57,5 +35,5 @@ export function useRecordSearch<Type extends RecordType>(
     }
 
     const refetch = () => Promise.all([list.status.refetch(), allRecordsQuery.refetch()]);
-    return { ...list, records, remainder: getRemainder(), status: { ...list.status, refetch } };
+    return { ...list, records, pagination: getPagination(), status: { ...list.status, refetch } };
 }

@@ -5,6 +5,10 @@ import { Button } from '@/components/button/button';
 import { ProgressBar } from '@/components/feedback/progressBar';
 import { SheetContent } from '@/components/sheet/sheetContent';
 import { AppText } from '@/components/text/appText';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
+
+/** Stop takes the place of Confirm, so the second tap of a double tap would land on it. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface BatchProgressProps {
     finishedCount: number;
@@ -14,6 +18,7 @@ interface BatchProgressProps {
 
 export function BatchProgress({ finishedCount, count, onStop }: BatchProgressProps) {
     const { t } = useTranslation();
+    const canStop = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
     const [isStopping, setIsStopping] = useState(false);
 
     function stopBatch() {
@@ -24,7 +29,15 @@ export function BatchProgress({ finishedCount, count, onStop }: BatchProgressPro
     return (
         <SheetContent
             title={t('batch.sending')}
-            footer={<Button label={t('batch.stop')} variant="danger" isBusy={isStopping} onPress={stopBatch} />}
+            footer={
+                <Button
+                    label={t('batch.stop')}
+                    variant="danger"
+                    isDisabled={!canStop}
+                    isBusy={isStopping}
+                    onPress={stopBatch}
+                />
+            }
         >
             <AppText variant="amount">{t('batch.progress', { finishedCount, count })}</AppText>
             <ProgressBar label={t('batch.sending')} fraction={finishedCount / count} />

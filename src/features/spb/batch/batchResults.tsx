@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/button';
+import { Callout } from '@/components/feedback/callout';
 import { SheetContent } from '@/components/sheet/sheetContent';
 import type { BatchResult } from '@/redux/batch/batchApproval';
 import { BatchRow, BatchRowList } from './batchRows';
@@ -25,6 +26,10 @@ export function BatchResults({ companyId, results, onDone }: BatchResultsProps) 
     const { t } = useTranslation();
     const filterResults = (status: BatchResult['status']) => results.filter((result) => result.status === status);
     const approvedTransfers = filterResults('approved').map(({ transfer }) => transfer);
+    const warnings = [
+        filterResults('unconfirmed').length > 0 && t('batch.hasUnconfirmed'),
+        filterResults('notSent').length > 0 && t('batch.stopped')
+    ].filter(Boolean);
 
     return (
         <SheetContent
@@ -32,6 +37,7 @@ export function BatchResults({ companyId, results, onDone }: BatchResultsProps) 
             footer={<Button label={t('common.done')} onPress={onDone} />}
         >
             <BatchTotal companyId={companyId} transfers={approvedTransfers} caption={t('batch.approvedTotal')} />
+            {warnings.length > 0 && <Callout tone="warning" message={warnings.join(' ')} />}
             <BatchRowList>
                 {RESULT_APPEARANCES.flatMap(({ status, ...appearance }) =>
                     filterResults(status).map(({ transfer, reason }) => (

@@ -6,6 +6,7 @@ import { SheetButtons } from '@/components/sheet/sheetButtons';
 import { SheetContent } from '@/components/sheet/sheetContent';
 import { FailedReadMessage } from '@/features/common/action/failedReadMessage';
 import { DuplicateCheckStatus, useDuplicateMessage } from '@/features/spb/duplicateWarning';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { BatchRow, BatchRowList } from './batchRows';
 import { BatchTotal } from './batchTotal';
 import { useBatchReview } from './useBatchReview';
@@ -20,12 +21,19 @@ interface BatchReviewProps {
 
 export function BatchReview({ companyId, selection, isBusy, onConfirm, onBack }: BatchReviewProps) {
     const { t } = useTranslation();
+    const { formatTimestamp } = useDateFormat();
     const describeDuplicate = useDuplicateMessage();
-    const { refetch, duplicateCheck, items } = useBatchReview(companyId, selection);
+    const { selectionRead, duplicateCheck, items } = useBatchReview(companyId, selection);
     const excludedItems = items.filter(({ exclusionReason }) => exclusionReason);
     const includedItems = items.filter(({ exclusionReason }) => !exclusionReason);
-    const duplicateItems = includedItems.filter(({ duplicate }) => duplicate);
-    const otherItems = includedItems.filter(({ duplicate }) => !duplicate);
+    const duplicateCount = includedItems.filter(({ duplicate }) => duplicate).length;
+    const rows = includedItems.map(({ transfer, duplicate, earlierAttemptTime }) => {
+        const warnings = [
+            duplicate && `${t('spb.duplicate.title')} ${describeDuplicate(duplicate)}`,
+            earlierAttemptTime && t('actions.earlierAttempt', { time: formatTimestamp(earlierAttemptTime) })
+        ];
+        return { transfer, note: warnings.filter(Boolean).join(' ') || undefined };
+    });
     const transfers = includedItems.map(({ transfer }) => transfer);
 
     return (
@@ -33,15 +41,15 @@ export function BatchReview({ companyId, selection, isBusy, onConfirm, onBack }:
             title={transfers.length > 0 ? t('batch.confirmTitle', { count: transfers.length }) : t('batch.title')}
             footer={
                 <>
-                    {(refetch.status === 'offline' || refetch.status === 'failed') && (
-                        <FailedReadMessage read={refetch} />
+                    {(selectionRead.status === 'offline' || selectionRead.status === 'failed') && (
+                        <FailedReadMessage read={selectionRead} />
                     )}
 
                     <SheetButtons
                         label={t('spb.confirm')}
                         isBusy={isBusy}
-                        isLoading={refetch.status === 'loading'}
-                        isDisabled={refetch.status !== 'ready' || transfers.length === 0}
+                        isLoading={selectionRead.status === 'loading'}
+                        isDisabled={selectionRead.status !== 'ready' || transfers.length === 0}
                         onPress={() => onConfirm(transfers)}
                         onBack={onBack}
                     />
@@ -52,8 +60,8 @@ export function BatchReview({ companyId, selection, isBusy, onConfirm, onBack }:
             {excludedItems.length > 0 && (
                 <Callout tone="warning" message={t('batch.excluded', { count: excludedItems.length })} />
             )}
-            {duplicateItems.length > 0 && (
-                <Callout tone="warning" message={t('batch.duplicates', { count: duplicateItems.length })} />
+            {duplicateCount > 0 && (
+                <Callout tone="warning" message={t('batch.duplicates', { count: duplicateCount })} />
             )}
             {duplicateCheck.status !== 'ready' && (
                 <DuplicateCheckStatus hasFailed={duplicateCheck.status !== 'loading'} />
@@ -67,12 +75,8 @@ export function BatchReview({ companyId, selection, isBusy, onConfirm, onBack }:
                         note={exclusionReason}
                     />
                 ))}
-                {[...duplicateItems, ...otherItems].map(({ transfer, duplicate }) => (
-                    <BatchRow
-                        key={transfer.id}
-                        transfer={transfer}
-                        note={duplicate && `${t('spb.duplicate.title')} ${describeDuplicate(duplicate)}`}
-                    />
+                {[...rows.filter(({ note }) => note), ...rows.filter(({ note }) => !note)].map((row) => (
+                    <BatchRow key={row.transfer.id} {...row} />
                 ))}
             </BatchRowList>
         </SheetContent>

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import type { SpbTransfer } from '@/api/schemas';
 import { Badge, type BadgeProps } from '@/components/feedback/badge';
 import { SplitRow } from '@/components/layout/splitRow';
+import { useWindowClass } from '@/components/layout/useWindowClass';
 import { AppText } from '@/components/text/appText';
 import { colors, layout } from '@/constants/theme';
 import { formatBankAccount } from '@/features/spb/bankNames';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { formatAmount } from '@/util/amount';
 import { joinDetails } from '@/util/text';
+
+const MIN_TEXT_WIDTH = 110;
 
 interface BatchRowProps {
     transfer: SpbTransfer;
@@ -20,10 +23,11 @@ interface BatchRowProps {
 
 export const BatchRow = memo(function BatchRow({ transfer, badge, note }: BatchRowProps) {
     const { formatDate } = useDateFormat();
+    const wrappingStyle = { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * useWindowClass().fontScale };
     return (
         <View accessible role="listitem" style={styles.row}>
             <SplitRow>
-                <AppText variant="label" style={styles.wrapping}>
+                <AppText variant="label" style={wrappingStyle}>
                     {transfer.beneficiaryName}
                 </AppText>
                 <AppText variant="label" isBold>
@@ -31,7 +35,7 @@ export const BatchRow = memo(function BatchRow({ transfer, badge, note }: BatchR
                 </AppText>
             </SplitRow>
             <SplitRow>
-                <AppText variant="caption" color="textMuted" style={styles.wrapping}>
+                <AppText variant="caption" color="textMuted" style={wrappingStyle}>
                     {joinDetails(
                         badge ? undefined : formatDate(transfer.date, 'dayMonth'),
                         formatBankAccount(transfer)
@@ -58,6 +62,6 @@ export function BatchRowList({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
     list: { gap: 1, borderRadius: layout.cardRadius, backgroundColor: colors.divider, overflow: 'hidden' },
-    wrapping: { flexGrow: 1, flexBasis: 110 },
+
     row: { gap: 4, paddingHorizontal: layout.cardPadding, paddingVertical: 12, backgroundColor: colors.background }
 });

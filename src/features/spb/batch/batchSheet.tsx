@@ -23,6 +23,7 @@ type BatchStep =
 export function BatchSheet({ controller, companyId }: { controller: SheetController; companyId: string }) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
+    const hasBiometrics = useAppSelector((state) => state.session?.hasBiometrics);
     const [selection] = useState(useAppSelector((state) => state.selection) ?? []);
     const [step, setStep] = useState<BatchStep>({ name: 'review' });
     const [isBusy, runBatch] = useExclusiveTask();
@@ -35,8 +36,10 @@ export function BatchSheet({ controller, companyId }: { controller: SheetControl
         abortControllerRef.current = new AbortController();
         const { signal } = abortControllerRef.current;
         const count = transfers.length;
-        if ((await dispatch(promptBiometrics(t('batch.confirmTitle', { count })))) === 'failed') {
-            dispatch(showNotice('warning', t('batch.biometricsFailed')));
+        const result = hasBiometrics ? await dispatch(promptBiometrics(t('batch.confirmTitle', { count }))) : 'success';
+        // `unavailable` does not pass either: iOS reports it after too many failed attempts.
+        if (result !== 'success') {
+            dispatch(showNotice('warning', t(`batch.biometrics.${result}`)));
             return;
         }
         const onProgress = (finishedCount: number) => setStep({ name: 'progress', finishedCount, count });

@@ -3,24 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import type { ApiResult, ReadError } from '@/api/apiError';
-import { hasSameTerms } from '@/api/records';
+import { hasSameTerms } from '@/api/recordTerms';
 import type { SpbTransfer } from '@/api/schemas';
-import { describePreviousTerms } from '@/features/common/action/confirmationMessage';
+import { describeTermChanges } from '@/features/common/action/termChanges';
 import { useFreshRead } from '@/features/common/action/useFreshRead';
 import { findDuplicate, getDuplicateRanges } from '@/features/spb/duplicates';
 import { selectActionAvailability } from '@/redux/financialActions/actionAvailability';
-import { getStatusLabel } from '@/redux/financialActions/actionNotices';
+import { getStatusLabel } from '@/redux/financialActions/recordStatus';
+import { selectEarlierAttemptTime } from '@/redux/financialActions/unconfirmedActionsSlice';
 import { useAppSelector } from '@/redux/hooks';
 import { readAllPages } from '@/redux/records/recordReads';
 import { refetchRecords } from '@/redux/records/recordRefetch';
 import { selectLatestRecord } from '@/redux/records/trackedRecordsSlice';
 import type { AppThunk, RootState } from '@/redux/types';
 
-export interface ReviewItem {
+interface ReviewItem {
     transfer: SpbTransfer;
     /** Why the transfer is left out of the batch. */
     exclusionReason: string | undefined;
     duplicate: SpbTransfer | undefined;
+    earlierAttemptTime: number | undefined;
 }
 
 function readDuplicateCandidates(
@@ -46,11 +48,11 @@ function readDuplicateCandidates(
  */
 export function useBatchReview(companyId: string, selection: SpbTransfer[]) {
     const { t } = useTranslation();
-    const refetch = useFreshRead(useCallback(() => refetchRecords(selection), [selection]));
+    const selectionRead = useFreshRead(useCallback(() => refetchRecords(selection), [selection]));
     const duplicateCheck = useFreshRead(
         useCallback(() => readDuplicateCandidates(companyId, selection), [companyId, selection])
     );
-    const foundIds = refetch.status === 'ready' ? new Set(refetch.data.map(({ id }) => id)) : undefined;
+    const foundIds = selectionRead.status === 'ready' ? new Set(selectionRead.data.map(({ id }) => id)) : undefined;
 
     function getExclusionReason(state: RootState, selectedTransfer: SpbTransfer): string | undefined {
         const transfer = selectLatestRecord(state, selectedTransfer);
@@ -65,7 +67,7 @@ export function useBatchReview(companyId: string, selection: SpbTransfer[]) {
         }
         return hasSameTerms(transfer, selectedTransfer)
             ? undefined
-            : describePreviousTerms(t, transfer, selectedTransfer);
+            : describeTermChanges(t, selectedTransfer, transfer);
     }
 
     const transfers = useAppSelector(
@@ -76,10 +78,15 @@ export function useBatchReview(companyId: string, selection: SpbTransfer[]) {
         (state) => selection.map((transfer) => getExclusionReason(state, transfer)),
         shallowEqual
     );
+    const earlierAttemptTimes = useAppSelector(
+        (state) => selection.map((transfer) => selectEarlierAttemptTime(state, transfer)),
+        shallowEqual
+    );
     const items = transfers.map((transfer, index): ReviewItem => ({
         transfer,
         exclusionReason: exclusionReasons[index],
+        earlierAttemptTime: earlierAttemptTimes[index],
         duplicate: duplicateCheck.status === 'ready' ? findDuplicate(transfer, duplicateCheck.data) : undefined
     }));
-    return { refetch, duplicateCheck, items };
+    return { selectionRead, duplicateCheck, items };
 }

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { describeApiError } from '@/api/errorMessages';
 import { Callout } from '@/components/feedback/callout';
 import { ProgressLabel } from '@/components/feedback/progressLabel';
-import type { Remainder } from './useRecordList';
+import type { Pagination } from './useRecordList';
 
 /** Says why the rows on screen are not the whole period. */
-export function RemainderMessage({ remainder }: { remainder: Remainder }) {
+export function PaginationMessage({ pagination }: { pagination: Pagination }) {
     const { t } = useTranslation();
-    switch (remainder.status) {
+    switch (pagination.status) {
         case 'none':
             return null;
         case 'nextPage':
@@ -22,12 +22,12 @@ export function RemainderMessage({ remainder }: { remainder: Remainder }) {
             return (
                 <Callout
                     tone="warning"
-                    title={t(`lists.${remainder.status}`)}
-                    message={describeApiError(t, remainder.error).message}
+                    title={t(`lists.${pagination.status}`)}
+                    message={describeApiError(t, pagination.error).message}
                     action={
-                        remainder.error.kind === 'tooManyRows'
+                        pagination.error.kind === 'tooManyRows'
                             ? undefined
-                            : { label: t('common.tryAgain'), onPress: remainder.load }
+                            : { label: t('common.tryAgain'), onPress: pagination.load }
                     }
                 />
             );

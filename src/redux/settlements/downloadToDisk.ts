@@ -6,9 +6,9 @@ import type { DownloadRequest, DownloadResponse, FileService } from '@/services/
 import { settleToBoolean } from '@/util/promise';
 import { describeAttachmentFile } from './attachmentFile';
 
-export type TransferError = ApiError | { kind: 'canceled' } | { kind: 'invalidFile' } | { kind: 'interrupted' };
+export type DownloadError = ApiError | { kind: 'canceled' } | { kind: 'invalidFile' } | { kind: 'interrupted' };
 
-function validateResponse(response: DownloadResponse, attachment: Attachment): TransferError | null {
+function validateResponse(response: DownloadResponse, attachment: Attachment): DownloadError | null {
     const { statusCode, contentType, bytesWritten, errorBody = '' } = response;
 
     if (statusCode < 200 || statusCode >= 300) {
@@ -21,18 +21,18 @@ function validateResponse(response: DownloadResponse, attachment: Attachment): T
 }
 
 /** Resolves to null once the whole attachment is on disk. Unlike `files.download`, it always settles and never rejects. */
-export function transferAttachment(
+export function downloadToDisk(
     files: FileService,
     attachment: Attachment,
     request: DownloadRequest,
     signal: AbortSignal
-): Promise<TransferError | null> {
+): Promise<DownloadError | null> {
     return new Promise((resolve) => {
         let isSettled = false;
         let timeoutId: ReturnType<typeof setTimeout> | undefined;
         const removeFile = () => settleToBoolean(files.remove(request.relativePath));
 
-        function settleTransfer(error: TransferError | null) {
+        function finishDownload(error: DownloadError | null) {
             if (isSettled) {
                 return;
             }
@@ -49,12 +49,12 @@ export function transferAttachment(
 
         function restartTimeout() {
             clearTimeout(timeoutId);
-            timeoutId = setTimeout(() => settleTransfer({ kind: 'timeout' }), REQUEST_TIMEOUT_MS);
+            timeoutId = setTimeout(() => finishDownload({ kind: 'timeout' }), REQUEST_TIMEOUT_MS);
         }
 
         function handleProgress(bytesWritten: number) {
             if (bytesWritten > attachment.sizeBytes) {
-                settleTransfer({ kind: 'invalidFile' });
+                finishDownload({ kind: 'invalidFile' });
             } else if (!isSettled) {
                 restartTimeout();
                 request.onProgress(bytesWritten);
@@ -63,10 +63,10 @@ export function transferAttachment(
 
         const task = files.download({ ...request, onProgress: handleProgress });
         task.response.then(
-            (response) => settleTransfer(validateResponse(response, attachment)),
-            () => settleTransfer({ kind: 'interrupted' })
+            (response) => finishDownload(validateResponse(response, attachment)),
+            () => finishDownload({ kind: 'interrupted' })
         );
-        signal.addEventListener('abort', () => settleTransfer({ kind: 'canceled' }));
+        signal.addEventListener('abort', () => finishDownload({ kind: 'canceled' }));
         restartTimeout();
     });
 }

@@ -34,7 +34,13 @@ test('on a small phone, a manager corrects a wrong PIN, pays and syncs', async (
     readHold.release();
     await expect(confirmButton).not.toHaveAttribute('aria-busy', 'true');
     expect(await getSheetHeight()).toBe(loadingHeight);
-    for (const expectedText of ['2.340,00', 'Oficina Dois Irmãos', '+55 11 90000-0142', 'Aurora Alimentos']) {
+    for (const expectedText of [
+        '2.340,00',
+        'Oficina Dois Irmãos',
+        '+55 11 90000-0142',
+        'Aurora Alimentos',
+        '12.ABC.345/01DE-35'
+    ]) {
         await expect(page.getByRole('dialog').getByText(expectedText)).toBeInViewport({ ratio: 1 });
     }
 

@@ -6,6 +6,9 @@ import { AppText } from '@/components/text/appText';
 import { colors, layout } from '@/constants/theme';
 import { TouchableCard } from './card';
 
+/** At a larger scale, a CNPJ does not fit on one line of the drawer. */
+const MAX_CAPTION_SCALE = 1.6;
+
 interface OptionCardProps {
     title: string;
     caption?: string;
@@ -34,7 +37,12 @@ export function OptionCard({ title, caption, leading, isSunken, isSelected, onPr
                     {title}
                 </AppText>
                 {caption !== undefined && (
-                    <AppText variant="caption" color="textMuted" numberOfLines={2}>
+                    <AppText
+                        variant="caption"
+                        color="textMuted"
+                        numberOfLines={4}
+                        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+                    >
                         {caption}
                     </AppText>
                 )}

@@ -41,7 +41,13 @@ export function Chip({
             <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
                 {icon && <Icon name={icon} size={16} color={color} />}
                 {!isLabelHidden && (
-                    <AppText variant="small" color={color} isBold={isSelected} numberOfLines={1}>
+                    <AppText
+                        variant="small"
+                        color={color}
+                        isBold={isSelected}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={layout.maxFrameFontScale}
+                    >
                         {label}
                     </AppText>
                 )}

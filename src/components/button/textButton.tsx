@@ -15,14 +15,22 @@ interface TextButtonProps extends ButtonAction {
     /** For use beside text of the same color. The label is then underlined. */
     color?: ColorName;
     isDisabled?: boolean;
+    /** Limits the label's font scale to that of the header's title. */
+    isInHeader?: boolean;
 }
 
-export function TextButton({ label, onPress, icon, color, isDisabled }: TextButtonProps) {
+export function TextButton({ label, onPress, icon, color, isDisabled, isInHeader }: TextButtonProps) {
     const labelColor = isDisabled ? 'textMuted' : (color ?? 'link');
     return (
         <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
             {icon && <Icon name={icon} size={18} color={labelColor} />}
-            <AppText variant={color ? 'small' : 'label'} color={labelColor} isBold style={color && styles.underlined}>
+            <AppText
+                variant={color ? 'small' : 'label'}
+                color={labelColor}
+                isBold
+                maxFontSizeMultiplier={isInHeader ? layout.maxFrameFontScale : layout.maxFontScale}
+                style={color && styles.underlined}
+            >
                 {label}
             </AppText>
         </Touchable>

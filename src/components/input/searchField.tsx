@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/button/iconButton';
 import { Icon } from '@/components/icon/icon';
+import { layout } from '@/constants/theme';
 import { TextField } from './textField';
 
 const MAX_SEARCH_LENGTH = 200;
@@ -31,6 +32,7 @@ export function SearchField({ label, value, onChangeText, onClose }: SearchField
             value={value}
             onChangeText={onChangeText}
             maxLength={MAX_SEARCH_LENGTH}
+            maxFontSizeMultiplier={layout.maxFrameFontScale}
             autoFocus={onClose !== undefined}
             returnKeyType="search"
             leading={<Icon name="search" size={16} color="textSecondary" />}

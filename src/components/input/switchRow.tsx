@@ -43,7 +43,7 @@ export function SwitchRow({ label, description, value, onValueChange, isDisabled
                         </AppText>
                     </>
                 ) : (
-                    <AppText variant="label" color="textSecondary">
+                    <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={layout.maxFrameFontScale}>
                         {label}
                     </AppText>
                 )}

@@ -33,13 +33,18 @@ export function MenuHeader({ areAmountsHidden, onToggleAmounts }: MenuHeaderProp
     const title = (
         <>
             <View style={styles.name}>
-                <AppText role="heading" variant="cardAmount" numberOfLines={2}>
+                <AppText
+                    role="heading"
+                    variant="cardAmount"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={layout.maxFrameFontScale}
+                >
                     {(company ?? session)?.name}
                 </AppText>
                 {canSwitchCompany && <Icon name="chevronDown" size={18} color="textSecondary" />}
             </View>
             {company?.taxId ? (
-                <AppText variant="caption" color="textMuted">
+                <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={layout.maxFrameFontScale}>
                     {formatTaxId(company.taxId)}
                 </AppText>
             ) : null}

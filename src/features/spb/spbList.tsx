@@ -47,6 +47,7 @@ export function SpbList() {
                     canApprove && (
                         <TextButton
                             label={t('batch.select')}
+                            isInHeader
                             isDisabled={isOffline || !list.records?.length}
                             onPress={() => dispatch(setSelection([]))}
                         />

@@ -46,6 +46,7 @@ export function SelectAllButton({ list, searchText }: SelectAllButtonProps) {
         return (
             <TextButton
                 label={label}
+                isInHeader
                 isDisabled={selection.length === 0}
                 onPress={() => dispatch(setSelection(selection))}
             />
@@ -59,5 +60,5 @@ export function SelectAllButton({ list, searchText }: SelectAllButtonProps) {
             void allRecordsQuery.refetch();
         }
     }
-    return <TextButton label={t('batch.selectAll')} isDisabled={!error} onPress={retryRead} />;
+    return <TextButton label={t('batch.selectAll')} isInHeader isDisabled={!error} onPress={retryRead} />;
 }

@@ -40,7 +40,7 @@ export const actions: typeof english = {
     stillUnconfirmed: 'Ainda sem mudança. Se continuar assim 2 minutos após o envio, você poderá tentar novamente.',
     canRetry: 'A situação no servidor continua a mesma. Você pode tentar novamente.',
     dismissMissing: 'Já conferi',
-    recordNotFound: 'O servidor não lista mais este registro na data dele. Confira no sistema financeiro.',
+    recordNotFound: 'O servidor não lista mais este registro nesta data. Confira no sistema financeiro.',
     statusChanged: 'A situação mudou para “{{status}}”. Não há o que confirmar.',
     termsChanged: 'Os dados foram alterados',
     termChange: '{{term}}: de {{previous}} para {{current}}',

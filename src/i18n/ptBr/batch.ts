@@ -35,7 +35,7 @@ export const batch: typeof english = {
     allApproved_other: '{{count}} transferências aprovadas',
     someApproved_one: '{{approvedCount}} de {{count}} transferência aprovada',
     someApproved_other: '{{approvedCount}} de {{count}} transferências aprovadas',
-    hasUnconfirmed: 'Uma ficou sem confirmação e pode ter sido aprovada.',
+    hasUnconfirmed: 'Uma transferência ficou sem confirmação e pode ter sido aprovada.',
     stopped: 'As marcadas como “Não processada” não foram aprovadas neste lote.',
     approvedTotal: 'Total aprovado',
     results: {

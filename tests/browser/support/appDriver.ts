@@ -25,9 +25,9 @@ export function createAppDriver(page: Page, getServerUrl: () => string, t: TFunc
         return lastTotpCode;
     }
 
-    /** Starts or restarts the app, optionally through a deep link. Storage is kept. */
-    async function launch(link?: string) {
-        await page.goto(link ? `/?${new URLSearchParams({ link })}` : '/');
+    /** Starts or restarts the app. Storage is kept. */
+    async function launch() {
+        await page.goto('/');
         await page.waitForFunction(() => window.previewDevice?.services.launchScreen.isHidden());
     }
 

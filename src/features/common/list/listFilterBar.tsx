@@ -27,7 +27,7 @@ interface ListFilterBarProps {
 export function ListFilterBar({ list, onOpenPeriod, searchField, trailing }: ListFilterBarProps) {
     const { t } = useTranslation();
     const { formatRange } = useDateFormat();
-    const { isNarrow } = useWindowClass();
+    const isCompact = useWindowClass().isNarrow && !!trailing;
     const [isSearchOpen, setIsSearchOpen] = useState(false);
     const range = formatRange(list.query.filters);
 
@@ -54,7 +54,7 @@ export function ListFilterBar({ list, onOpenPeriod, searchField, trailing }: Lis
     return (
         <View style={styles.chipRow}>
             <Chip
-                icon="calendar"
+                icon={isCompact ? undefined : 'calendar'}
                 hasDropdown
                 label={range}
                 accessibilityLabel={t('lists.periodLabel', { range })}
@@ -64,7 +64,7 @@ export function ListFilterBar({ list, onOpenPeriod, searchField, trailing }: Lis
             <Chip
                 icon="search"
                 label={t('common.search')}
-                isLabelHidden={isNarrow && !!trailing}
+                isLabelHidden={isCompact}
                 onPress={() => setIsSearchOpen(true)}
             />
 

@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
         fontSize: typography.body.fontSize,
         color: colors.text
     },
-    multiline: { minHeight: 96, maxHeight: 140, paddingVertical: 12, textAlignVertical: 'top' }
+    multiline: { minHeight: 84, maxHeight: 140, paddingVertical: 12, textAlignVertical: 'top' }
 });

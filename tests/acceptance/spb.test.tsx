@@ -29,7 +29,7 @@ test('check 6: a user without spb.approve sees no Approve button', async () => {
     await openRecord('SPB to Send', 'Moinho Vale Verde');
 
     await screen.findByRole('heading', { name: 'SPB transfer' });
-    expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
 });
 
 test('check 7: an approval shows a green notice and an approved card', async () => {
@@ -48,7 +48,7 @@ test('check 8: "Hide completed/canceled" hides closed transfers until it is swit
     await renderApp({ records: createRecords() });
     await pressButton('SPB to Send');
     await screen.findByText('Moinho Vale Verde');
-    expect(screen.queryByText(/Gráfica Horizonte|Embalagens Litoral/)).toBeNull();
+    expect(screen.queryByText(/Gráfica Horizonte|Embalagens Litoral/)).not.toBeOnTheScreen();
 
     await pressControl('switch', 'Hide completed/canceled');
 

@@ -1,4 +1,4 @@
-// Minimal sequences that once violated an invariant. `runSequence` checks every invariant after every command.
+// Minimal sequences for rare races. `runSequence` checks every invariant after every command.
 import type { Command } from './commands/command';
 import { runSequence } from './runSequence';
 import { getAttempts, HOLD_MS } from './simulation/history';

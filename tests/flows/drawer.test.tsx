@@ -1,17 +1,19 @@
-import { DeviceEventEmitter } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServer } from '../../dev/fakeServer';
 import { COMPANIES, createPixTransfer, createSpbTransfer, getLocalDate } from '../../dev/server/fixtures';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { openRecord, pressButton, pressDrawerItem } from '../support/interactions';
+import {
+    hideKeyboard,
+    INCLUDE_HIDDEN,
+    openRecord,
+    pressButton,
+    pressDrawerItem,
+    showKeyboard,
+    waitForRequestsToSettle
+} from '../support/interactions';
+import { renderSpbList } from '../support/listInteractions';
 import { renderApp } from '../support/renderApp';
-import { waitForTimers } from '../support/testEnvironment';
-
-/** Under Jest the drawer's animated `aria-hidden` never updates. */
-const IN_DRAWER = { includeHiddenElements: true };
-/** Long enough for a response to arrive and for any request that it triggers to reach the server. */
-const ROUND_TRIP_MS = 200;
 
 function createRecords() {
     const companyId = COMPANIES[1].id;
@@ -47,7 +49,7 @@ async function waitForSummary(server: FakeServer) {
 }
 
 function getCompanyOptions() {
-    return screen.queryAllByRole('radio', IN_DRAWER);
+    return screen.queryAllByRole('radio', INCLUDE_HIDDEN);
 }
 
 function waitForCaptions(expectedCaptions: string[]) {
@@ -57,11 +59,11 @@ function waitForCaptions(expectedCaptions: string[]) {
 }
 
 function selectCompany(name: string) {
-    fireEvent.press(screen.getByLabelText(name, IN_DRAWER));
+    fireEvent.press(screen.getByLabelText(name, INCLUDE_HIDDEN));
 }
 
 function searchCompanies(text: string) {
-    fireEvent.changeText(screen.getByLabelText('Search companies', IN_DRAWER), text);
+    fireEvent.changeText(screen.getByLabelText('Search companies', INCLUDE_HIDDEN), text);
 }
 
 test('a user with one company sees their name and login, and no company selector', async () => {
@@ -69,7 +71,7 @@ test('a user with one company sees their name and login, and no company selector
 
     await pressButton('Open menu');
 
-    expect(screen.getAllByText(/^(Finance Analyst|viewer)$/, IN_DRAWER)).toHaveLength(2);
+    expect(screen.getAllByText(/^(Finance Analyst|viewer)$/, INCLUDE_HIDDEN)).toHaveLength(2);
     expect(getCompanyOptions()).toHaveLength(0);
 });
 
@@ -88,7 +90,7 @@ describe('pending counts', () => {
         await pressButton('Open menu');
 
         await waitForCaptions(['1 pending', '3 pending', '0 pending']);
-        expect(screen.getByText('Counts cover 12 Nov – 10 Feb', IN_DRAWER)).toBeOnTheScreen();
+        expect(screen.getByText('Counts cover 12 Nov – 10 Feb', INCLUDE_HIDDEN)).toBeOnTheScreen();
     });
 
     test('a failed count is unavailable, and is read again at the next opening', async () => {
@@ -137,23 +139,41 @@ describe('pending counts', () => {
 
         selectCompany(COMPANIES[0].name);
         hold.release();
-        await waitForTimers(ROUND_TRIP_MS);
+        await waitForRequestsToSettle(server);
 
         expect(server.requests).toHaveLength(3);
     });
 });
 
 describe('200 companies', () => {
-    test('mount few rows and send three requests at a time, and none after closing', async () => {
+    async function openWithHeldCounts() {
         const { server } = await renderWith200Companies();
         const hold = server.holdRequests({ stage: 'response' });
-
         await pressButton('Open menu');
         await waitFor(() => expect(server.requests).toHaveLength(3));
+        return { server, hold };
+    }
+
+    test('mount few rows', async () => {
+        await openWithHeldCounts();
+
         expect(getCompanyOptions().length).toBeLessThan(30);
+    });
+
+    test('send three requests at a time', async () => {
+        const { server } = await openWithHeldCounts();
+
+        await waitForRequestsToSettle(server);
+
+        expect(server.requests).toHaveLength(3);
+    });
+
+    test('send no request after the drawer closes', async () => {
+        const { server, hold } = await openWithHeldCounts();
+
         selectCompany('Filial 0');
         hold.release();
-        await waitForTimers(ROUND_TRIP_MS);
+        await waitForRequestsToSettle(server);
 
         expect(server.requests).toHaveLength(3);
     });
@@ -166,21 +186,27 @@ describe('200 companies', () => {
         await waitForCaptions(['11.222.333/0001-81\n3 pending']);
         searchCompanies('12.abc.345/01');
         await waitForCaptions(['12.ABC.345/01DE-35\n1 pending']);
+    });
+
+    test('search says when no company matches', async () => {
+        await renderWith200Companies();
+        await pressButton('Open menu');
+
         searchCompanies('filial 888');
 
-        expect(screen.getByText('No company has this name or CNPJ.', IN_DRAWER)).toBeOnTheScreen();
+        expect(screen.getByText('No company has this name or CNPJ.', INCLUDE_HIDDEN)).toBeOnTheScreen();
     });
 
     test('the keyboard leaves the whole drawer to the search', async () => {
         await renderWith200Companies();
         await pressButton('Open menu');
 
-        act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300, height: 268 } }));
+        showKeyboard();
 
-        expect(screen.queryByText(/^(Logout|Finance Manager)$/, IN_DRAWER)).toBeNull();
-        expect(screen.getByLabelText('Search companies', IN_DRAWER)).toBeOnTheScreen();
-        act(() => DeviceEventEmitter.emit('keyboardDidHide'));
-        expect(screen.getByText('Logout', IN_DRAWER)).toBeOnTheScreen();
+        expect(screen.queryByText(/^(Logout|Finance Manager)$/, INCLUDE_HIDDEN)).not.toBeOnTheScreen();
+        expect(screen.getByLabelText('Search companies', INCLUDE_HIDDEN)).toBeOnTheScreen();
+        hideKeyboard();
+        expect(screen.getByText('Logout', INCLUDE_HIDDEN)).toBeOnTheScreen();
     });
 });
 
@@ -196,24 +222,34 @@ describe('switching company', () => {
         selectCompany(COMPANIES[1].name);
         await screen.findByText('Transportes Serra Azul');
         hold.release();
-        await waitForTimers(ROUND_TRIP_MS);
+        await waitForRequestsToSettle(server);
 
         expect(screen.getByRole('heading', { name: 'SPB to Send' })).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: COMPANIES[1].name })).toBeOnTheScreen();
-        expect(screen.queryByText('Moinho Vale Verde')).toBeNull();
+        expect(screen.queryByText('Moinho Vale Verde')).not.toBeOnTheScreen();
     });
 
-    test('closes the detail and its sheet, and removes the previous rows before the new ones arrive', async () => {
+    test('closes the detail and its sheet', async () => {
         const { server } = await renderApp({ records: createRecords() });
         await openRecord('SPB to Send', 'Moinho Vale Verde');
         await pressButton('Approve');
         await screen.findByRole('button', { name: 'Confirm approval' });
-        const hold = server.holdRequests({ path: '/spb', stage: 'response' });
+        server.holdRequests({ path: '/spb', stage: 'response' });
 
         selectCompany(COMPANIES[1].name);
 
         await screen.findByRole('button', { name: COMPANIES[1].name });
         expect(screen.queryAllByText(/Moinho Vale Verde|Confirm approval/).length).toBe(0);
+    });
+
+    test('removes the previous rows before the new ones arrive', async () => {
+        const { server } = await renderSpbList(createRecords().spb);
+        const hold = server.holdRequests({ path: '/spb', stage: 'response' });
+
+        selectCompany(COMPANIES[1].name);
+
+        await screen.findByRole('button', { name: COMPANIES[1].name });
+        expect(screen.queryByText('Moinho Vale Verde')).not.toBeOnTheScreen();
         hold.release();
         await screen.findByText('Transportes Serra Azul');
     });

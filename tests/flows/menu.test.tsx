@@ -1,10 +1,10 @@
-import { RefreshControl } from 'react-native';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { STALE_DATA_AGE_MS } from '@/constants/limits';
 import { COMPANIES, createPixTransfer, createSpbTransfer, getLocalDate } from '../../dev/server/fixtures';
 import { TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
-import { pressButton, pressDrawerItem, submitCredentials } from '../support/interactions';
+import { INCLUDE_HIDDEN, pressButton, pressDrawerItem, submitCredentials } from '../support/interactions';
+import { pullToRefresh } from '../support/listInteractions';
 import { renderApp } from '../support/renderApp';
 import { advanceClock, getRequests } from '../support/testEnvironment';
 
@@ -28,6 +28,14 @@ function createRecords() {
 
 function renderWithProfile(profile: Partial<TestLogin>) {
     return renderApp({ records: createRecords(), prepareServer: (server) => server.updateUser('manager', profile) });
+}
+
+async function renderFailedSummary() {
+    await renderApp({
+        records: createRecords(),
+        prepareServer: (server) => server.addFault({ type: 'serverError', path: '/pix', count: 1 })
+    });
+    await screen.findByText('Total unavailable');
 }
 
 function getTileNames() {
@@ -82,7 +90,7 @@ describe('summary', () => {
         const { server } = await renderWithProfile({ permissions: ['pix.view', 'pix.pay'] });
 
         await screen.findByLabelText('Today, R$ 800,50');
-        expect(screen.queryByText(/SPB/)).toBeNull();
+        expect(screen.queryByText(/SPB/)).not.toBeOnTheScreen();
         expect(getRequests(server, '/spb')).toEqual([]);
     });
 
@@ -104,14 +112,10 @@ describe('summary', () => {
     });
 
     test('shows no total when one module fails, until a retry succeeds', async () => {
-        await renderApp({
-            records: createRecords(),
-            prepareServer: (server) => server.addFault({ type: 'serverError', path: '/pix', count: 1 })
-        });
+        await renderFailedSummary();
 
-        await screen.findByText('Total unavailable');
         expect(getTileHint('PIX')).toBe('Count unavailable');
-        expect(screen.queryByText(/Nothing pending|0 PIX|Pending by date/)).toBeNull();
+        expect(screen.queryByText(/Nothing pending|0 PIX|Pending by date/)).not.toBeOnTheScreen();
         await pressButton('Try again');
         await screen.findByText(TOTAL);
     });
@@ -123,15 +127,15 @@ describe('summary', () => {
         });
 
         await screen.findByText(/more than 10,000 records/);
-        expect(screen.queryByText(/R\$/)).toBeNull();
+        expect(screen.queryByText(/R\$/)).not.toBeOnTheScreen();
     });
 
     test('pull to refresh replaces "Nothing pending" with a new transfer', async () => {
         const { server } = await renderApp();
-        await waitFor(() => expect(screen.getAllByText('Nothing pending')).toHaveLength(3));
+        await waitFor(() => expect(screen.queryAllByText('Nothing pending').length).toBe(3));
         server.getRecords().pix.push(createPixTransfer());
 
-        fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+        pullToRefresh();
 
         expect(await screen.findByText('1 PIX')).toBeOnTheScreen();
     });
@@ -141,7 +145,7 @@ describe('summary', () => {
         await screen.findByText(TOTAL);
         server.addFault({ type: 'serverError', path: '/spb' });
 
-        fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+        pullToRefresh();
 
         await screen.findByText('Not updated');
         expect(screen.getByText(TOTAL)).toBeOnTheScreen();
@@ -152,7 +156,7 @@ describe('summary', () => {
         await screen.findByText(TOTAL);
         server.updateUser('manager', { permissions: [] });
 
-        fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+        pullToRefresh();
 
         await screen.findByText('Total unavailable');
         await waitFor(() => expect(screen.queryAllByText(/R\$/).length).toBe(0));
@@ -168,6 +172,15 @@ describe('summary', () => {
         await pressButton('Back');
 
         expect(await screen.findByText('2 PIX')).toBeOnTheScreen();
+    });
+
+    test('returning to the Menu retries a failed total', async () => {
+        await renderFailedSummary();
+        await pressButton('Tokens');
+
+        await pressButton('Back');
+
+        expect(await screen.findByText(TOTAL)).toBeOnTheScreen();
     });
 
     test('an offline restart shows the saved total under the Offline banner', async () => {
@@ -191,7 +204,7 @@ describe('summary', () => {
         await app.restart();
 
         await screen.findByText('Total unavailable');
-        expect(screen.queryByText('Pending by date')).toBeNull();
+        expect(screen.queryByText('Pending by date')).not.toBeOnTheScreen();
     });
 
     test('offline with nothing saved shows no count, and loads when the connection returns', async () => {
@@ -210,7 +223,7 @@ describe('summary', () => {
         await screen.findByText(TOTAL);
         const countAmounts = () =>
             [screen.queryAllByText, screen.queryAllByLabelText, screen.queryAllByHintText].flatMap((queryAll) =>
-                queryAll(/R\$/, { includeHiddenElements: true })
+                queryAll(/R\$/, INCLUDE_HIDDEN)
             ).length;
 
         await pressButton('Hide amounts');

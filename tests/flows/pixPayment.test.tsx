@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { NOTICE_DURATION_MS } from '@/constants/notices';
 import { createPixTransfer } from '../../dev/server/fixtures';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { openRecord, pressButton, submitCredentials, waitForNotice } from '../support/interactions';
+import { INCLUDE_HIDDEN, openRecord, pressButton, submitCredentials, waitForNotice } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getRequests } from '../support/testEnvironment';
 
@@ -96,7 +97,7 @@ test.each(['inactive', 'background'] as const)('the PIN is cleared when the app 
 
     act(() => services.lifecycle.setStatus(status));
 
-    expect(screen.getByLabelText('Digits entered: 0', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Digits entered: 0', INCLUDE_HIDDEN)).toBeOnTheScreen();
 });
 
 test('each wrong PIN is cleared, and the third closes the sheet and says whom to ask', async () => {
@@ -111,9 +112,25 @@ test('each wrong PIN is cleared, and the third closes the sheet and says whom to
 
     await waitForNotice('error', /^Payments are locked after 3 wrong PINs\. Ask your system administrator/);
     await screen.findByRole('button', { name: 'Pay' });
-    expect(screen.queryByText('Enter your transaction PIN')).toBeNull();
+    expect(screen.queryByText('Enter your transaction PIN')).not.toBeOnTheScreen();
     expect(server.appliedActions).toEqual([]);
     expect(services.haptics.triggeredTypes).toEqual(['error', 'error', 'error']);
+});
+
+test('the PIN lockout stays on the detail after its notice expires', async () => {
+    const { server } = await openPaymentSheet();
+    const body = { code: 'PIN_LOCKED', message: 'Too many attempts.' };
+    server.addFault({ type: 'customResponse', path: '/pay', status: 423, body });
+    await submitPin(VALID_PIN);
+    await waitForNotice('error', /^Too many attempts/);
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen(), {
+        interval: 500,
+        timeout: 2 * NOTICE_DURATION_MS.error
+    });
+
+    expect(screen.getByText('Payments are locked')).toBeOnTheScreen();
+    expect(screen.getByText('Ask your system administrator to unlock your PIN.')).toBeOnTheScreen();
 });
 
 test('a payment without a response stays unconfirmed across a restart and a new sign-in', async () => {
@@ -129,7 +146,7 @@ test('a payment without a response stays unconfirmed across a restart and a new 
 
     await screen.findByRole('button', { name: 'Check status' });
     expect(screen.getByText('Unconfirmed')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Pay' })).not.toBeOnTheScreen();
     expect(getRequests(server, '/pay')).toHaveLength(1);
 });
 

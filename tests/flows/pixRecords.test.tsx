@@ -36,7 +36,7 @@ test('the list masks a CPF, in the accessibility label too', async () => {
     await pressButton('PIX');
 
     await screen.findByText('CPF · ***.456.789-**');
-    expect(screen.queryByLabelText(/123\.?456/)).toBeNull();
+    expect(screen.queryByLabelText(/123\.?456/)).not.toBeOnTheScreen();
 });
 
 test('a status chip narrows the list, and "All" restores it', async () => {
@@ -51,6 +51,29 @@ test('a status chip narrows the list, and "All" restores it', async () => {
     await waitForReceivers(['Helena', 'Irmãos', 'Nuvem']);
 });
 
+test('"Show all statuses" clears a status that matches nothing', async () => {
+    await renderApp({ records: createRecords() });
+    await pressButton('PIX');
+    await pressControl('radio', 'Paid');
+
+    await pressButton('Show all statuses');
+
+    await waitForReceivers(['Helena', 'Irmãos', 'Nuvem']);
+    expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+});
+
+test('the date filter shows only the transfers of its period', async () => {
+    await renderApp({ records: createRecords() });
+    await pressButton('PIX');
+    await pressButton(/^Period/);
+
+    await enterText('Start date', '20/12/2026');
+    await enterText('End date', '31/12/2026');
+    await pressButton('Apply');
+
+    await waitForReceivers(['Papelaria']);
+});
+
 test('pending transfers outside the dates are mentioned only while the filter includes pending', async () => {
     await renderApp({ records: createRecords() });
     await pressButton('PIX');
@@ -59,7 +82,7 @@ test('pending transfers outside the dates are mentioned only while the filter in
     await pressControl('radio', 'Paid');
 
     await screen.findByText('Only the status “Paid” is shown.');
-    expect(screen.queryByText(/outside these dates/)).toBeNull();
+    expect(screen.queryByText(/outside these dates/)).not.toBeOnTheScreen();
 });
 
 test('search finds a name, a key as people write it, an amount and an end-to-end ID', async () => {
@@ -109,7 +132,7 @@ describe.each([
         await openRecord('PIX', receiverName);
 
         await screen.findByRole('heading', { name: 'PIX transfer' });
-        expect(screen.queryByRole('button', { name: label })).toBeNull();
+        expect(screen.queryByRole('button', { name: label })).not.toBeOnTheScreen();
     });
 
     test('is disabled offline', async () => {

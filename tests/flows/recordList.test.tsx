@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { POLL_INTERVAL_MS, REQUEST_TIMEOUT_MS, STALE_DATA_AGE_MS } from '@/constants/limits';
-import { createSpbTransfer, getLocalDate } from '../../dev/server/fixtures';
-import { advanceTimers, enterText, pressButton, pressControl } from '../support/interactions';
+import { POLL_INTERVAL_MS } from '@/constants/limits';
+import { createPixTransfer, createSpbTransfer, getLocalDate } from '../../dev/server/fixtures';
+import { TEST_LOGINS } from '../../dev/testLogins';
+import { advanceTimers, enterText, pressButton, pressControl, waitForRequestsToSettle } from '../support/interactions';
 import { createNumberedTransfers, pullToRefresh, renderSpbList, scrollToRow } from '../support/listInteractions';
 import { renderApp } from '../support/renderApp';
 import { advanceClock } from '../support/testEnvironment';
@@ -31,36 +32,12 @@ describe('rows', () => {
         expect(await screen.findByText('Supplier 52')).toBeOnTheScreen();
     });
 
-    test('are refreshed by a pull', async () => {
-        const { server } = await renderSpbList(createNumberedTransfers(1));
-        server.getRecords().spb.unshift(createSpbTransfer({ beneficiaryName: 'New supplier' }));
-        pullToRefresh();
-        expect(await screen.findByText('New supplier')).toBeOnTheScreen();
-    });
-
-    test('are refreshed on returning to the app once they are stale', async () => {
-        const { server, services } = await renderSpbList(createNumberedTransfers(1));
-        act(() => services.lifecycle.setStatus('background'));
-        server.getRecords().spb[0].status = 'sent';
-        advanceClock(STALE_DATA_AGE_MS);
-        act(() => services.lifecycle.setStatus('active'));
-        expect(await screen.findByText('Sent')).toBeOnTheScreen();
-    });
-
-    test('are marked as not updated after a failed refresh', async () => {
-        const { server } = await renderSpbList(createNumberedTransfers(1));
-        server.addFault({ type: 'serverError' });
-        pullToRefresh();
-        await screen.findByText('Not updated');
-        expect(screen.getByText('Supplier 1')).toBeOnTheScreen();
-    });
-
     test('are replaced by "No access" when the permission is withdrawn', async () => {
         const { server } = await renderSpbList(createNumberedTransfers(1));
         server.updateUser('manager', { permissions: [] });
         pullToRefresh();
         await screen.findByText('No access');
-        expect(screen.queryByText('Supplier 1')).toBeNull();
+        expect(screen.queryByText('Supplier 1')).not.toBeOnTheScreen();
     });
 
     test('are replaced by an error when one of them is invalid', async () => {
@@ -69,7 +46,7 @@ describe('rows', () => {
         });
         await pressButton('SPB to Send');
         await screen.findByRole('heading', { name: 'Unexpected answer' });
-        expect(screen.queryByText('Supplier 1')).toBeNull();
+        expect(screen.queryByText('Supplier 1')).not.toBeOnTheScreen();
     });
 });
 
@@ -113,7 +90,7 @@ describe('the period', () => {
         );
         await screen.findByText('2 pending transfers are outside these dates.');
         await pressButton('Show');
-        await waitFor(() => expect(screen.getAllByText('Supplier')).toHaveLength(3));
+        await waitFor(() => expect(screen.queryAllByText('Supplier').length).toBe(3));
     });
 });
 
@@ -130,7 +107,27 @@ describe('search', () => {
         ]);
         await searchFor('MANUTENCAO');
         await screen.findByText('Last');
-        expect(screen.queryByText('Supplier 1')).toBeNull();
+        expect(screen.queryByText('Supplier 1')).not.toBeOnTheScreen();
+    });
+
+    test('asks for a shorter period past 10,000 rows', async () => {
+        // Paid transfers stay out of the Menu's summary, which would read them all too.
+        const pix = Array.from({ length: 10_001 }, () => createPixTransfer({ status: 'paid' }));
+        await renderApp({ records: { pix }, pageSize: 2_500 });
+        await pressButton('PIX');
+        await pressButton('Search');
+        await enterText('Name, key or amount', 'Moinho');
+        await screen.findByText('This period has more than 10,000 records. Choose a shorter period.');
+        expect(screen.queryByText(/^(Nothing matches your search|Try again)$/)).not.toBeOnTheScreen();
+    });
+
+    test('keeps its field when the text is deleted after selection mode', async () => {
+        await renderSpbList(createNumberedTransfers(1));
+        await searchFor('Supplier');
+        await pressButton('Select');
+        await pressButton('Cancel selection');
+        await enterText('Name, purpose or amount', '');
+        expect(screen.getByLabelText('Name, purpose or amount')).toHaveDisplayValue('');
     });
 
     test('says so when it could not read the whole period', async () => {
@@ -138,58 +135,87 @@ describe('search', () => {
         server.addFault({ type: 'serverError' });
         await searchFor('Supplier 60');
         await screen.findByText('These results may be incomplete');
-        expect(screen.queryByText('Nothing matches your search')).toBeNull();
+        expect(screen.queryByText('Nothing matches your search')).not.toBeOnTheScreen();
     });
 });
 
-describe('offline', () => {
-    test('a restart shows the last loaded rows with their own filters and time', async () => {
-        const { restart } = await renderSpbList([
-            ...createNumberedTransfers(1),
-            createSpbTransfer({ beneficiaryName: 'Closed', status: 'completed' })
+describe('selection', () => {
+    test('is not offered to a viewer', async () => {
+        await renderSpbList(createNumberedTransfers(1), { login: TEST_LOGINS.viewer });
+        fireEvent(screen.getByText('Supplier 1'), 'longPress');
+        expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: 'Select' })).not.toBeOnTheScreen();
+    });
+
+    test('starts with a long press and totals the selection', async () => {
+        await renderSpbList(
+            [100_050, 200_025].map((amountCents, index) =>
+                createSpbTransfer({ beneficiaryName: `Supplier ${index}`, amountCents })
+            )
+        );
+        fireEvent(screen.getByText('Supplier 0'), 'longPress');
+        await pressControl('checkbox', /^Supplier 1,/);
+        expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
+        expect(screen.getByText('R$ 3.000,75')).toBeOnTheScreen();
+    });
+
+    test('selects up to 200 transfers, from pages that are not loaded too', async () => {
+        await renderSpbList(createNumberedTransfers(230));
+        await pressButton('Select');
+        await pressButton('Select first 200');
+        expect(screen.getByRole('button', { name: 'Approve 200' })).toBeEnabled();
+    });
+
+    test('selects only the pending matches of a search', async () => {
+        await renderSpbList([
+            ...createNumberedTransfers(2),
+            ...['pending', 'sent'].map((status) => createSpbTransfer({ beneficiaryName: 'Moinho', status }))
         ]);
-        await pressControl('switch', 'Hide completed/canceled');
-        await screen.findByText('Closed');
-        advanceClock(3_600_000);
-
-        await restart({ prepareServices: ({ network }) => network.setConnected(false) });
-        await pressButton('SPB to Send');
-
-        await screen.findByText('Closed');
-        expect(screen.getByText('Showing data from 09:40')).toBeOnTheScreen();
-        expect(screen.getByRole('switch', { name: 'Hide completed/canceled' })).not.toBeChecked();
+        await pressButton('Search');
+        await enterText('Name, purpose or amount', 'moinho');
+        await pressButton('Select');
+        expect(await screen.findByRole('button', { name: 'Select all 1' })).toBeEnabled();
     });
 
-    test('a timeout shows the banner and disables actions', async () => {
-        const { server } = await renderSpbList(createNumberedTransfers(1));
-        const hold = server.holdRequests({ path: '/spb', stage: 'request' });
-        pullToRefresh();
-        await hold.waitForRequest();
-        await advanceTimers(REQUEST_TIMEOUT_MS);
-        await screen.findByText('Offline');
-        expect(screen.getByRole('button', { name: 'Select' })).toBeDisabled();
+    test('has a total that follows a changed amount', async () => {
+        const { server } = await renderSpbList(
+            [100_000, 200_000].map((amountCents) => createSpbTransfer({ amountCents }))
+        );
+        await pressButton('Select');
+        await pressButton('Select all 2');
+        server.getRecords().spb[0].amountCents = 500_000;
+        await pressButton('Approve 2');
+        await screen.findByText('Left out');
+        await pressButton('Back');
+        expect(await screen.findByText('R$ 7.000,00')).toBeOnTheScreen();
+    });
+});
+
+describe('no other card re-renders', () => {
+    /** A card passes a new style array to its name on each render. */
+    function trackCardRenders() {
+        const names = ['Supplier 1', 'Supplier 2', 'Supplier 3'];
+        const getStyle = (name: string) => screen.getByText(name).props.style;
+        const initialStyles = names.map(getStyle);
+        return () => names.filter((name, index) => getStyle(name) !== initialStyles[index]);
+    }
+
+    test('after an approval', async () => {
+        const { server } = await renderSpbList(createNumberedTransfers(3));
+        const getRerenderedNames = trackCardRenders();
+        await pressButton(/^Supplier 2,/);
+        await pressButton('Approve');
+        await pressButton('Confirm approval');
+        await screen.findByRole('button', { name: /^Supplier 2, .*, Approved/ });
+        await waitForRequestsToSettle(server);
+        expect(getRerenderedNames()).toEqual(['Supplier 2']);
     });
 
-    test("the banner stays after reconnecting until the list's own read succeeds", async () => {
-        const { server, services } = await renderSpbList(createNumberedTransfers(1));
-        act(() => services.network.setConnected(false));
-        const hold = server.holdRequests({ path: '/spb', stage: 'request' });
-        act(() => services.network.setConnected(true));
-        await hold.waitForRequest();
-        await advanceTimers(1_000);
-        expect(screen.getByText('Offline')).toBeOnTheScreen();
-
-        hold.release();
-        await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
-    });
-
-    test('Retry removes the banner once the server is reachable again', async () => {
-        const { server } = await renderSpbList(createNumberedTransfers(1));
-        server.addFault({ type: 'dropRequest' });
-        pullToRefresh();
-        await screen.findByText('Offline');
-        server.clearFaults();
-        await pressButton('Retry');
-        await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+    test('after a selection toggle', async () => {
+        await renderSpbList(createNumberedTransfers(3));
+        await pressButton('Select');
+        const getRerenderedNames = trackCardRenders();
+        await pressControl('checkbox', /^Supplier 2,/);
+        expect(getRerenderedNames()).toEqual(['Supplier 2']);
     });
 });

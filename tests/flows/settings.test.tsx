@@ -5,9 +5,11 @@ import type { Fault } from '../../dev/fakeServer';
 import {
     advanceTimers,
     enterText,
+    hideKeyboard,
     pressButton,
     pressControl,
     pressDrawerItem,
+    showKeyboard,
     waitForMenu
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -123,7 +125,7 @@ test('a redirect is offered, and adopted only on request', async () => {
     await submitAddress(server.url);
     await screen.findByText(`It leads to ${otherServer.url}.`, { exact: false });
     expect(getAddressInput()).toHaveDisplayValue(server.url);
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
 
     await pressButton('Use that address');
 
@@ -138,7 +140,7 @@ test('8 databases are sorted and show their IDs, without a search', async () => 
     await submitAddress(server.url);
 
     expect((await screen.findAllByRole('radio'))[0]).toHaveTextContent('São João 1db_1');
-    expect(screen.queryByLabelText('Search databases')).toBeNull();
+    expect(screen.queryByLabelText('Search databases')).not.toBeOnTheScreen();
 });
 
 test('500 databases are searched by name without accents, or by ID', async () => {
@@ -161,8 +163,18 @@ test('editing the address clears the list and the choice', async () => {
 
     await enterText('Server address', `${server.url}/`);
 
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('Save is hidden while the keyboard is open', async () => {
+    await renderApp({ stage: 'freshInstall' });
+
+    showKeyboard();
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
+
+    hideKeyboard();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
 
 test('shows the current config, the date it was saved and the version', async () => {

@@ -3,7 +3,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { COMPANIES, createAttachment, createSettlement } from '../../dev/server/fixtures';
 import type { Settlement } from '../../dev/server/wireTypes';
 import { TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
-import { advanceTimers, enterText, openRecord, pressButton, waitForNotice } from '../support/interactions';
+import {
+    advanceTimers,
+    enterText,
+    INCLUDE_HIDDEN,
+    openRecord,
+    pressButton,
+    waitForNotice
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getRequests } from '../support/testEnvironment';
 
@@ -33,28 +40,38 @@ async function submitReason(reason: string) {
 }
 
 describe('detail', () => {
-    test('shows the settlement, a schedule that can be copied, and the type and size of each attachment', async () => {
-        const { services } = await openDetail({ account: 'Itaú 0912', scheduleId: 'AG-318' });
+    test('shows the settlement, and the type and size of each attachment', async () => {
+        await openDetail({ account: 'Itaú 0912', scheduleId: 'AG-318' });
 
-        await pressButton('Copy Linked schedule');
-
-        expect(await services.clipboard.getText()).toBe('AG-318');
         for (const text of ['Settled on 11 Jan 2027', 'Itaú 0912', 'AG-318', 'PDF · 12 KB', 'PNG · 12 KB']) {
             expect(screen.getByText(text)).toBeOnTheScreen();
         }
     });
 
-    test('shows a viewer that there are no attachments, and no cancel action', async () => {
-        await openDetail({ attachments: [] }, TEST_LOGINS.viewer);
+    test('copies the linked schedule', async () => {
+        const { services } = await openDetail({ scheduleId: 'AG-318' });
+
+        await pressButton('Copy Linked schedule');
+
+        expect(await services.clipboard.getText()).toBe('AG-318');
+    });
+
+    test('says that there are no attachments', async () => {
+        await openDetail({ attachments: [] });
 
         expect(screen.getByText('No attachments')).toBeOnTheScreen();
-        expect(screen.queryByLabelText('Cancel settlement')).toBeNull();
+    });
+
+    test('has no cancel action for a viewer', async () => {
+        await openDetail({}, TEST_LOGINS.viewer);
+
+        expect(screen.queryByLabelText('Cancel settlement')).not.toBeOnTheScreen();
     });
 
     test('has no cancel action for a canceled settlement', async () => {
         await openDetail({ status: 'canceled' });
 
-        expect(screen.queryByLabelText('Cancel settlement')).toBeNull();
+        expect(screen.queryByLabelText('Cancel settlement')).not.toBeOnTheScreen();
     });
 
     test('disables downloads and the cancel action offline', async () => {
@@ -68,7 +85,7 @@ describe('detail', () => {
 });
 
 describe('attachment', () => {
-    test('is shared once after a double tap, and closing the share sheet shows no notice', async () => {
+    test('is shared once after a double tap', async () => {
         const { files } = await openDetail();
         const downloadButton = screen.getByLabelText(DOWNLOAD_LABEL);
 
@@ -80,16 +97,22 @@ describe('attachment', () => {
         await screen.findByLabelText(DOWNLOAD_LABEL);
         expect(files.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
         expect(files.getPaths()).toEqual([expect.stringMatching(/\/Fatura\.pdf$/)]);
-        expect(screen.queryByRole('alert')).toBeNull();
+    });
+
+    test('shows no notice after the share sheet closes', async () => {
+        const { files } = await openDetail();
+
+        await pressButton(DOWNLOAD_LABEL);
+
+        await screen.findByLabelText(DOWNLOAD_LABEL);
+        expect(files.sharedFiles).toHaveLength(1);
+        expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
     });
 
     test.each([
         ['Cancel', () => pressButton('Cancel download of Fatura.pdf')],
         ['leaving the screen', () => pressButton('Back')],
-        [
-            'a company switch',
-            () => fireEvent.press(screen.getByText(COMPANIES[1].name, { includeHiddenElements: true }))
-        ]
+        ['a company switch', () => fireEvent.press(screen.getByText(COMPANIES[1].name, INCLUDE_HIDDEN))]
     ])('shows progress until %s stops the download and removes its file', async (_description, stopDownload) => {
         const { server, files } = await openDetail();
         server.addFault({ type: 'stalledBody', path: '/attachments/' });
@@ -100,14 +123,14 @@ describe('attachment', () => {
 
         await waitFor(() => expect(files.getPaths()).toEqual([]));
         expect(files.sharedFiles).toEqual([]);
-        expect(screen.queryByRole('alert')).toBeNull();
+        expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
     });
 
     test('waits for a tap when its download ends in the background', async () => {
         const { services, files } = await openDetail();
         await pressButton(DOWNLOAD_LABEL);
         act(() => services.lifecycle.setStatus('background'));
-        await screen.findByText('Ready. Tap to open.', { includeHiddenElements: true });
+        await screen.findByText('Ready. Tap to open.', INCLUDE_HIDDEN);
         act(() => services.lifecycle.setStatus('active'));
         expect(files.sharedFiles).toEqual([]);
 
@@ -116,17 +139,28 @@ describe('attachment', () => {
         expect(files.sharedFiles).toHaveLength(1);
     });
 
-    test('is not shared over an open share sheet, and is removed with its screen', async () => {
-        const { files } = await openDetail();
-        files.setShareHandler(() => new Promise(() => {}));
-        await pressButton(DOWNLOAD_LABEL);
-        await pressButton('Download attachment Recibo.png');
-        await screen.findByText('Ready. Tap to open.');
+    describe('that downloads while another is being shared', () => {
+        async function downloadDuringShare() {
+            const { files } = await openDetail();
+            files.setShareHandler(() => new Promise(() => {}));
+            await pressButton(DOWNLOAD_LABEL);
+            await pressButton('Download attachment Recibo.png');
+            await screen.findByText('Ready. Tap to open.');
+            return files;
+        }
 
-        await pressButton('Back');
+        test('is not shared over the open share sheet', async () => {
+            expect((await downloadDuringShare()).sharedFiles).toHaveLength(1);
+        });
 
-        expect(files.sharedFiles).toHaveLength(1);
-        await waitFor(() => expect(files.getPaths()).toEqual([files.sharedFiles[0].relativePath]));
+        test('is removed with its screen', async () => {
+            const files = await downloadDuringShare();
+
+            await pressButton('Back');
+
+            await waitFor(() => expect(files.getPaths()).toHaveLength(1));
+            expect(files.sharedFiles).toMatchObject([{ relativePath: files.getPaths()[0] }]);
+        });
     });
 });
 
@@ -202,6 +236,6 @@ describe('cancellation', () => {
         await pressButton('Confirm cancellation');
 
         await screen.findByText('This cancellation may have gone through.');
-        expect(screen.queryByLabelText('Cancel settlement')).toBeNull();
+        expect(screen.queryByLabelText('Cancel settlement')).not.toBeOnTheScreen();
     });
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServer } from '../../dev/fakeServer';
 import { createSettlement, getLocalDate } from '../../dev/server/fixtures';
 import { enterText, pressButton, pressControl } from '../support/interactions';
+import { timeOutRead } from '../support/listInteractions';
 import { renderApp } from '../support/renderApp';
 import { getRequests } from '../support/testEnvironment';
 
@@ -57,6 +58,18 @@ test('typed text reaches the server once, as typed', async () => {
 
     await waitForCards('A&B #2 100%');
     expect(getQueries(server).map(({ text }) => text)).toEqual([undefined, 'A&B #2 100%']);
+});
+
+test('a search that times out keeps its text, which can be changed again', async () => {
+    const { server } = await openList();
+    await timeOutRead(server, () => enterSearchText('aluguel'));
+    await screen.findByRole('heading', { name: 'Offline' });
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('aluguel');
+
+    await enterText(SEARCH_LABEL, 'sede');
+
+    await waitForCards('Aluguel sede');
+    expect(getQueries(server).map(({ text }) => text)).toEqual([undefined, 'aluguel', 'sede']);
 });
 
 test('the account sheet still suggests an account that the filter hides', async () => {

@@ -100,10 +100,16 @@ test('a link to a database that the server lacks selects nothing and names the I
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-test('an invalid setup link shows the cause, and any other link is ignored', async () => {
+test('a link that is not a setup link is ignored', async () => {
     const { services } = await renderApp({ stage: 'signedOut' });
-    act(() => services.deepLinks.open('rubrica://tokens'));
+
+    await act(async () => services.deepLinks.open('rubrica://tokens'));
+
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('an invalid setup link shows the cause', async () => {
+    const { services } = await renderApp({ stage: 'signedOut' });
 
     act(() => services.deepLinks.open('rubrica://setup?url=http%3A%2F%2Ferp.example&database=aurora_prod'));
 

@@ -140,5 +140,5 @@ test('hides the snapshot once the server revokes the permission', async () => {
     await pressButton('Tokens');
 
     await screen.findByRole('heading', { name: 'No access' });
-    expect(screen.queryByText('Galaxy S26')).toBeNull();
+    expect(screen.queryByText('Galaxy S26')).not.toBeOnTheScreen();
 });

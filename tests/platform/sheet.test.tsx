@@ -2,7 +2,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
-import { advanceTimers, pressButton } from '../support/interactions';
+import { advanceTimers, INCLUDE_HIDDEN, pressButton } from '../support/interactions';
 import { createNumberedTransfers, renderSpbList } from '../support/listInteractions';
 
 const CLOSE_ANIMATION_TIMEOUT_MS = 1_000;
@@ -14,6 +14,11 @@ async function performSystemBack() {
     } else {
         fireEvent(screen.getByLabelText('Approve this transfer?'), 'accessibilityEscape');
     }
+    await advanceTimers(CLOSE_ANIMATION_TIMEOUT_MS);
+}
+
+async function pressBackdrop() {
+    screen.getAllByLabelText('Dismiss', INCLUDE_HIDDEN).forEach((backdrop) => fireEvent.press(backdrop));
     await advanceTimers(CLOSE_ANIMATION_TIMEOUT_MS);
 }
 
@@ -33,14 +38,20 @@ async function renderSendingSheet() {
 
 test('an open sheet hides the screen from screen readers', async () => {
     await renderOpenSheet();
-    expect(screen.getByText('SPB transfer', { includeHiddenElements: true })).not.toBeVisible();
+    expect(screen.getByText('SPB transfer', INCLUDE_HIDDEN)).not.toBeVisible();
 });
 
 test('system back closes the sheet and stays on the detail', async () => {
     await renderOpenSheet();
     await performSystemBack();
-    expect(screen.queryByText('Approve this transfer?')).toBeNull();
+    expect(screen.queryByText('Approve this transfer?')).not.toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'SPB transfer' })).toBeOnTheScreen();
+});
+
+test('the backdrop closes an idle sheet', async () => {
+    await renderOpenSheet();
+    await pressBackdrop();
+    expect(screen.queryByText('Approve this transfer?')).not.toBeOnTheScreen();
 });
 
 describe('while its request is in flight', () => {
@@ -52,10 +63,7 @@ describe('while its request is in flight', () => {
 
     test('the backdrop does not close the sheet', async () => {
         await renderSendingSheet();
-        screen
-            .getAllByLabelText('Dismiss', { includeHiddenElements: true })
-            .forEach((backdrop) => fireEvent.press(backdrop));
-        await advanceTimers(CLOSE_ANIMATION_TIMEOUT_MS);
+        await pressBackdrop();
         expect(screen.getByText('Approve this transfer?')).toBeOnTheScreen();
     });
 

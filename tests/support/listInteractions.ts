@@ -1,8 +1,10 @@
 import { RefreshControl } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
+import type { FakeServer } from '../../dev/fakeServer';
 import { createSpbTransfer } from '../../dev/server/fixtures';
-import { pressButton } from './interactions';
+import { advanceTimers, pressButton, waitForRequestsToSettle } from './interactions';
 import { renderApp } from './renderApp';
 
 /** Pending transfers of today, named "Supplier 1" and so on. */
@@ -37,4 +39,13 @@ export function scrollToRow(rowIndex: number) {
 /** The gesture has no role or label. The topmost screen's control is the last one. */
 export function pullToRefresh() {
     fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+}
+
+/** Leaves the request that `startRead` triggers unanswered until it times out. Later requests are answered. */
+export async function timeOutRead(server: FakeServer, startRead: () => unknown) {
+    await waitForRequestsToSettle(server);
+    const hold = server.holdRequests({ stage: 'request', count: 1 });
+    await startRead();
+    await hold.waitForRequest();
+    await advanceTimers(REQUEST_TIMEOUT_MS);
 }

@@ -8,6 +8,9 @@ jest.mock(
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
+// React's development build captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 3;
+
 /** React Navigation's drawer reads this deprecated export when it loads. */
 const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
 

@@ -53,6 +53,16 @@ test('an unknown outcome stops the batch', async () => {
     expect(await app.runBatch()).toEqual(['approved', 'unconfirmed', 'notSent']);
 });
 
+test.each(['on_hold', 'pending'])('a 2xx with the status %s is unconfirmed and stops the batch', async (status) => {
+    const app = await startBatchScenario();
+    const body = { ...app.server.getRecords().spb[1], status };
+    app.server.addFault({ type: 'customResponse', path: '/second/', status: 200, body });
+    expect(await app.runBatch()).toEqual(['approved', 'unconfirmed', 'notSent']);
+    expect(app.getState().notices).toMatchObject([
+        { type: 'warning', message: expect.stringMatching(/One is unconfirmed/) }
+    ]);
+});
+
 test('a 401 stops the batch, and the notice says how far it got', async () => {
     const app = await startBatchScenario();
     app.server.addFault({ type: 'unauthorized', path: '/second/' });

@@ -55,6 +55,15 @@ describe('sending', () => {
         expect(app.getApprovalRequests()).toEqual([]);
     });
 
+    test('a 2xx that leaves the record pending withholds the action, after a restart too', async () => {
+        const app = await startApprovalScenario();
+        app.server.addFault({ type: 'customResponse', path: '/approve', status: 200, body: app.serverTransfer });
+        expect(await app.approveTransfer()).toMatchObject({ kind: 'accepted', record: { status: 'pending' } });
+        expect(app.getLastNotice()?.type).toBe('warning');
+        expect(app.getAvailability()).toBe('withheld');
+        expect((await app.restart()).getAvailability()).toBe('withheld');
+    });
+
     test('there is no optimistic update', async () => {
         const app = await startHeldApproval();
         expect(selectLatestRecord(app.getState(), app.transfer).status).toBe('pending');

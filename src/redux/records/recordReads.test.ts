@@ -1,3 +1,4 @@
+import { MAX_PERIOD_PAGE_COUNT } from '@/constants/limits';
 import { COMPANIES, createSpbTransfer } from '../../../dev/server/fixtures';
 import { startStore } from '../../../tests/support/startStore';
 import { getRequests } from '../../../tests/support/testEnvironment';
@@ -22,6 +23,14 @@ test('a period of 10,000 rows is read whole', async () => {
 test('a period of 10,001 rows is an error and not a partial result', async () => {
     const { dispatch } = await startStore({ records: { spb: createTransfers(10_001) }, pageSize: 2_500 });
     expect(await dispatch(readAllPages(QUERY))).toEqual({ error: { kind: 'tooManyRows' } });
+});
+
+test('a list that never ends is an error after MAX_PERIOD_PAGE_COUNT requests', async () => {
+    const { dispatch, services } = await startStore();
+    let pageCount = 0;
+    services.fetch = async () => Response.json({ items: [], nextPage: ++pageCount + 1 });
+    expect(await dispatch(readAllPages(QUERY))).toEqual({ error: { kind: 'tooManyRows' } });
+    expect(pageCount).toBe(MAX_PERIOD_PAGE_COUNT);
 });
 
 test('a row that shifts between pages is counted once', async () => {

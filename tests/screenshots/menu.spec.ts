@@ -12,7 +12,6 @@ test('summary and drawer', async ({ app, server, device, page, t, capture }) => 
     await capture('menu-summary');
 
     await app.getButton(t('menu.hideAmounts')).click();
-    await page.getByText(t('menu.upcoming')).scrollIntoViewIfNeeded();
     await capture('menu-hidden-amounts');
     await app.getButton(t('menu.showAmounts')).click();
 
@@ -21,6 +20,8 @@ test('summary and drawer', async ({ app, server, device, page, t, capture }) => 
     await page.getByRole('radio', { name: COMPANIES[0].name }).click();
     await device.setAirplaneMode(true);
     await capture('menu-offline');
+    await page.getByText(t('menu.upcoming')).scrollIntoViewIfNeeded();
+    await capture('menu-pending-by-date');
     await app.getButton(t('menu.openMenu')).click();
     await capture('drawer-offline');
     await page.getByRole('radio', { name: COMPANIES[1].name }).click();

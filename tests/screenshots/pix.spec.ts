@@ -1,30 +1,14 @@
-import type { TFunction } from 'i18next';
-
 import { COMPANIES, createEndToEndId, createPixTransfer } from '../../dev/server/fixtures';
-import { TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
-import type { AppDriver } from '../browser/support/appDriver';
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from './fixtures';
+import { enterPin, NO_SCROLL, openModule, scrollToEarlierAttempt, waitForSheet } from './interactions';
 
 const RANDOM_KEY = '7d9f0335-8dcc-4054-9bf9-0dbd61d39558';
 const TERMS = { receiverName: 'Hortifruti Campo Belo', pixKey: '12345678000A08', amountCents: 1_890_535 };
-/** While a sheet animates, Playwright would scroll its clipped container, which a user cannot do. */
-const NO_SCROLL = { scroll: 'none' } as const;
-
-async function openList(app: AppDriver, t: TFunction, login?: TestLogin) {
-    await app.configureServer();
-    await app.signIn(login);
-    await app.getButton(t('pix.title')).click();
-}
-
-async function enterPin(app: AppDriver, pin: string) {
-    for (const digit of pin) {
-        await app.getButton(digit).click(NO_SCROLL);
-    }
-}
 
 test('list', async ({ app, server, device, page, t, capture }) => {
     const hold = server.holdRequests({ path: '/pix', stage: 'request' });
-    await openList(app, t);
+    await openModule(app, t('pix.title'));
     await capture('pix-list-loading');
     hold.release();
     await capture('pix-list');
@@ -50,7 +34,7 @@ test('list', async ({ app, server, device, page, t, capture }) => {
 
 test('payment', async ({ app, startServer, device, page, t, capture }) => {
     const server = await startServer({ records: { pix: [createPixTransfer(TERMS)] } });
-    await openList(app, t);
+    await openModule(app, t('pix.title'));
     await app.getButton(/^Hortifruti/).click();
     await capture('pix-detail');
 
@@ -86,7 +70,7 @@ test('payment', async ({ app, startServer, device, page, t, capture }) => {
 test('sync', async ({ app, startServer, device, t, capture }) => {
     const transfer = createPixTransfer({ ...TERMS, pixKey: RANDOM_KEY, status: 'processing' });
     const server = await startServer({ records: { pix: [transfer] } });
-    await openList(app, t);
+    await openModule(app, t('pix.title'));
     await app.getButton(/^Hortifruti/).click();
     await device.setAirplaneMode(true);
     await capture('pix-detail-offline');
@@ -119,7 +103,7 @@ test('unknown outcome, with long values', async ({ app, startServer, device, pag
     const server = await startServer({ records: { pix: [transfer] } });
     server.updateUser('manager', { companies: [{ ...COMPANIES[0], name: LONG_NAME }] });
     server.addFault({ type: 'dropRequest', path: '/pay' });
-    await openList(app, t);
+    await openModule(app, t('pix.title'));
     await capture('pix-list-long');
     await app.getButton(new RegExp(`^${LONG_NAME},`)).click();
     await capture('pix-detail-long');
@@ -133,7 +117,11 @@ test('unknown outcome, with long values', async ({ app, startServer, device, pag
     await device.advanceClock(120_000);
     await device.setAppStatus('background');
     await device.setAppStatus('active');
+    await app.getButton(t('pix.pay')).waitFor();
+    await capture('pix-detail-retry');
     await app.getButton(t('pix.pay')).click();
+    await waitForSheet(app, '1');
+    await scrollToEarlierAttempt(page, t);
     await capture('pix-pin-retry');
 });
 
@@ -145,7 +133,7 @@ test('viewer', async ({ app, startServer, t, capture }) => {
         endToEndId: createEndToEndId(Date.now())
     });
     await startServer({ records: { pix: [transfer] } });
-    await openList(app, t, TEST_LOGINS.viewer);
+    await openModule(app, t('pix.title'), TEST_LOGINS.viewer);
     await app.getButton(/^Helena/).click();
     await capture('pix-detail-viewer');
 });

@@ -38,8 +38,10 @@ test('lookup failures', async ({ app, server, startServer, device, t, capture })
     const otherServer = await startServer({ basePath: '/finance' });
     const faults: Record<string, Fault> = {
         unreachable: { type: 'dropRequest' },
+        timeout: { type: 'customResponse', status: 408 },
         'web-page': { type: 'htmlPage' },
         redirect: { type: 'redirect', location: `${otherServer.url}/databases` },
+        'unusable-redirect': { type: 'redirect', location: `${server.url}/databases/` },
         rejected: { type: 'customResponse', status: 403, body: '' },
         'server-error': { type: 'serverError' },
         'no-databases': { type: 'noDatabases' }
@@ -102,8 +104,9 @@ test('results below a saved config', async ({ app, server, page, t, capture }) =
     await expect(page.getByRole('radio').first()).toBeInViewport({ ratio: 1 });
 
     await app.getField(t('settings.searchDatabases')).click();
-    await capture('settings-saved-search');
     await expect(findButton).not.toBeInViewport();
+    await app.getField(t('settings.searchDatabases')).fill('joao 12');
+    await capture('settings-saved-search');
 
     await app.getField(t('settings.serverAddress')).fill(`rubrica://setup?url=${server.url}&database=aurora_2019`);
     await findButton.click();

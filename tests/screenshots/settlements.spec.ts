@@ -3,7 +3,7 @@ import { TEST_LOGINS } from '../../dev/testLogins';
 import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from './fixtures';
 
 test('list', async ({ app, server, device, page, t, capture }) => {
-    const accountChip = app.getButton(new RegExp(`^${t('actions.account')}:`));
+    const accountChip = app.getButton(new RegExp(`^${t('actions.terms.account')}:`));
     await app.configureServer();
     await app.signIn();
     const hold = server.holdRequests({ path: '/settlements', stage: 'request' });
@@ -29,7 +29,7 @@ test('list', async ({ app, server, device, page, t, capture }) => {
     await page.getByRole('radio').last().click();
     await capture('settlements-list-account');
     await accountChip.click();
-    await app.getField(t('actions.account')).fill('99999');
+    await app.getField(t('actions.terms.account')).fill('99999');
     await app.getButton(t('lists.apply')).click();
     await capture('settlements-list-account-empty');
 
@@ -62,10 +62,12 @@ test('attachments and cancellation', async ({ app, startServer, device, page, t,
     await app.signIn();
     await app.getButton(t('settlements.title')).click();
     await app.getButton(/^Warehouse/).click();
+    await capture('settlements-detail');
     server.addFault({ type: 'stalledBody', path: '/attachments/', count: 1 });
     await app.getButton(t('settlements.attachments.download', { name: 'Comprovante.png' })).click();
-    await capture('settlements-detail');
+    await capture('settlements-detail-downloading');
     await device.setAirplaneMode(true);
+    await page.getByRole('alert').click();
     await capture('settlements-detail-offline');
     await device.setAirplaneMode(false);
 
@@ -80,6 +82,7 @@ test('attachments and cancellation', async ({ app, startServer, device, page, t,
 
     await app.getButton(t('settlements.cancellation.start')).click();
     await capture('settlements-cancel-reason');
+    await app.getField(t('settlements.cancellation.reason')).fill('Erro');
     await app.getButton(t('settlements.cancellation.continue')).click();
     await capture('settlements-cancel-reason-short');
     await app.getField(t('settlements.cancellation.reason')).fill(`${LONG_NAME}. `.repeat(7));
@@ -98,7 +101,7 @@ test('attachments and cancellation', async ({ app, startServer, device, page, t,
     await capture('settlements-detail-canceled');
 });
 
-test('unknown outcome, with long values', async ({ app, startServer, t, capture }) => {
+test('unknown outcome, with long values', async ({ app, startServer, page, t, capture }) => {
     const settlement = createSettlement({
         description: LONG_NAME,
         account: LONG_NAME,
@@ -119,6 +122,7 @@ test('unknown outcome, with long values', async ({ app, startServer, t, capture 
     await capture('settlements-long-detail');
     await app.getButton(t('settlements.attachments.download', { name: 'backup' })).click();
     await capture('settlements-long-too-large');
+    await page.getByRole('alert').click();
 
     await app.getButton(t('settlements.cancellation.start')).click();
     await app.getField(t('settlements.cancellation.reason')).fill(LONG_NAME);

@@ -1,6 +1,7 @@
 import { COMPANIES, createSpbTransfer, getLocalDate } from '../../dev/server/fixtures';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { LARGE_AMOUNT_CENTS, LONG_NAME, test } from './fixtures';
+import { NO_SCROLL, scrollToEarlierAttempt, waitForSheet } from './interactions';
 
 test('list', async ({ app, server, device, page, t, capture }) => {
     await app.configureServer();
@@ -25,10 +26,10 @@ test('list', async ({ app, server, device, page, t, capture }) => {
     await app.getButton(new RegExp(`^${t('lists.period')}`)).click();
     await capture('spb-period');
     await app.getField(t('lists.endDate')).fill('01/03/2020');
-    await app.getButton(t('lists.apply')).click();
+    await app.getButton(t('lists.apply')).click(NO_SCROLL);
     await capture('spb-period-invalid');
     await app.getField(t('lists.startDate')).fill('01/02/2020');
-    await app.getButton(t('lists.apply')).click();
+    await app.getButton(t('lists.apply')).click(NO_SCROLL);
     await capture('spb-empty');
 
     server.addFault({ type: 'serverError', count: 1 });
@@ -97,6 +98,8 @@ test('changed record and unknown outcome, with long values', async ({ app, start
     await device.setAppStatus('active');
     await page.getByRole('alert').click();
     await app.getButton(t('spb.approve')).click();
+    await waitForSheet(app, t('spb.confirm'));
+    await scrollToEarlierAttempt(page, t);
     await capture('spb-confirm-retry');
 
     server.getRecords().spb.length = 0;

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
 import { MAX_OFFLINE_CACHE_BYTES } from '@/constants/limits';
 import { clearSession } from '@/redux/session/sessionSlice';
@@ -55,7 +56,9 @@ function getStoredSizeBytes(value: unknown): number {
 export function saveSnapshot(name: SnapshotName, snapshot: unknown): AppThunk {
     return (dispatch, getState) => {
         const key = getEntryKey(getState(), name);
-        if (key !== null) {
+        const previousSnapshot = selectSnapshot(getState(), name);
+        // Pages past the snapshot's row limit change nothing, and each write serializes the whole cache.
+        if (key !== null && copyWithStructuralSharing(previousSnapshot, snapshot) !== previousSnapshot) {
             dispatch(
                 offlineCacheSlice.actions.storeEntry({
                     key,

@@ -7,14 +7,19 @@ type RecordPages = InfiniteData<ObservedPage, number>;
 
 /** Returns each record once, at its first position. New rows on the server shift the others to later pages. */
 export function flattenPages<Item extends FinancialRecord>(pages: RecordPage<Item>[], maxRowCount = Infinity): Item[] {
-    const recordsById = new Map<string, Item>();
+    const ids = new Set<string>();
+    const records: Item[] = [];
     for (const { items } of pages) {
-        if (recordsById.size >= maxRowCount) {
+        if (records.length >= maxRowCount) {
             break;
         }
-        items.forEach((record) => recordsById.set(record.id, recordsById.get(record.id) ?? record));
+        for (const record of items) {
+            if (ids.add(record.id).size > records.length) {
+                records.push(record);
+            }
+        }
     }
-    return [...recordsById.values()];
+    return records;
 }
 
 /** Replaces the first page and keeps the later ones, so that the scroll position survives. */

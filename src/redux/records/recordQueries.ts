@@ -1,4 +1,5 @@
 import { hasActionableStatus, type FinancialRecord, type RecordLocator, type RecordQuery } from '@/api/records';
+import { STALE_DATA_AGE_MS } from '@/constants/limits';
 import { saveRecordSnapshot } from '@/redux/offlineCache/recordSnapshots';
 import { serverApi } from '@/redux/serverApi';
 import type { AppDispatch } from '@/redux/types';
@@ -24,7 +25,8 @@ export const recordApi = serverApi.injectEndpoints({
         getAllRecords: build.query<ObservedPage, RecordQuery>({
             queryFn: (query, { dispatch, signal }) =>
                 (dispatch as AppDispatch)(readAllPages(query, () => signal.aborted)),
-            keepUnusedDataFor: 0
+            // Long enough for the next detail of the same day to reuse it. Removal aborts an unfinished read.
+            keepUnusedDataFor: STALE_DATA_AGE_MS / 1000
         }),
         /** Every pending record of a period, for the summary. */
         getPendingRecords: build.query<ObservedPage, RecordQuery>({

@@ -71,3 +71,13 @@ textarea {
         }
     }
 }
+
+/* A covered screen keeps its layout on a phone. With `display: none`, FlashList would measure its rows as empty. */
+#root div[style*='display: none'] {
+    display: flex !important;
+}
+
+#root div[style*='display: none'],
+#root div[style*='display: none'] [style*='visibility'] {
+    visibility: hidden !important;
+}

@@ -77,7 +77,7 @@ export function restoreSession(scope: DatabaseScope): AppThunk<Promise<void>> {
 }
 
 /** Clears the session and the user's data from memory at once, then from disk. Keeps the device trust. */
-export function endSession(): AppThunk<Promise<unknown>> {
+function endSession(): AppThunk<Promise<unknown>> {
     return (dispatch, getState, { services, secrets, flushOfflineCache, i18n }) => {
         const hasUnseenResult = selectIsLocked(getState()) && getState().notices.some(({ recordKey }) => recordKey);
         secrets.credentials = null;

@@ -12,7 +12,7 @@ import { environmentCommands } from './environmentCommands';
 import { ensureSession, revokeBatchRemainder } from './sessionCommands';
 
 /** Records of the selected company: the first of a type, every SPB transfer, or the last one that was acted on. */
-export type Target = RecordType | 'batch' | 'lastAttempt';
+type Target = RecordType | 'batch' | 'lastAttempt';
 
 interface ReadOptions {
     fault?: NetworkFault;

@@ -15,7 +15,10 @@ export function useRecordSearch<Type extends RecordType>(
     const deferredText = useDeferredValue(searchText.trim());
     const needsAllRecords =
         deferredText !== '' && list.pagination.status !== 'none' && list.pagination.status !== 'unavailable';
-    const allRecordsQuery = useGetAllRecordsQuery(list.query, { skip: !needsAllRecords });
+    const allRecordsQuery = useGetAllRecordsQuery(list.query, {
+        skip: !needsAllRecords,
+        refetchOnMountOrArgChange: true
+    });
     const allRecords = allRecordsQuery.currentData?.items as RecordByType[Type][] | undefined;
     const candidates = allRecords ?? list.records;
     const records = useMemo(

@@ -25,7 +25,10 @@ export function SelectAllButton({ list, searchText }: SelectAllButtonProps) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const isListComplete = list.pagination.status === 'none';
-    const allRecordsQuery = useGetAllRecordsQuery(list.query, { skip: isListComplete });
+    const allRecordsQuery = useGetAllRecordsQuery(list.query, {
+        skip: isListComplete,
+        refetchOnMountOrArgChange: true
+    });
     const allTransfers = isListComplete
         ? list.records
         : (allRecordsQuery.currentData?.items as SpbTransfer[] | undefined);

@@ -15,7 +15,7 @@ afterEach(async () => {
     for (const cleanupTask of cleanupTasks.splice(0).reverse()) {
         await cleanupTask();
     }
-    // Requests that the closed server dropped start RTK Query's cache timers, which must not become real ones.
+    // Aborted requests start RTK Query's cache timers, which must not become real ones.
     await waitForTimers();
     jest.clearAllTimers();
     jest.useRealTimers();
@@ -43,6 +43,8 @@ export function createTestServices(server: FakeServer, previousServices?: FakeSe
         secureStorage: createMemoryStorage(previousServices?.secureStorage.getEntries())
     });
     services.biometrics.setAvailable(false);
+    // Aborts the requests in flight, which could otherwise fail after the test has ended.
+    addCleanupTask(() => services.network.setConnected(false));
     return services;
 }
 

@@ -7,6 +7,9 @@ import { colors, layout } from '@/constants/theme';
 // FlashList would keep the old first row in place, and so hide rows that a refresh adds above it.
 const NO_POSITION_ANCHOR = { disabled: true };
 
+/** By default, every row that a fast scroll mounted stays mounted. */
+const MAX_RECYCLED_ROW_COUNT = 10;
+
 /** Gutters, keyboard behavior and pull to refresh. */
 function useScreenScrollProps(onRefresh?: () => Promise<unknown>) {
     const insets = useSafeAreaInsets();
@@ -40,7 +43,11 @@ function useScreenScrollProps(onRefresh?: () => Promise<unknown>) {
 
 /** The props of a FlashList that fills a screen. */
 export function useListScrollProps(onRefresh?: () => Promise<unknown>) {
-    return { ...useScreenScrollProps(onRefresh), maintainVisibleContentPosition: NO_POSITION_ANCHOR };
+    return {
+        ...useScreenScrollProps(onRefresh),
+        maintainVisibleContentPosition: NO_POSITION_ANCHOR,
+        maxItemsInRecyclePool: MAX_RECYCLED_ROW_COUNT
+    };
 }
 
 export function ScreenScroll({ children, onRefresh }: { children: ReactNode; onRefresh?: () => Promise<unknown> }) {

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
 import { hasActionableStatus, type RecordFilters } from '@/api/records';
@@ -26,6 +27,7 @@ export function getPendingQuery(recordType: 'spb' | 'pix', companyId: string, to
  */
 export function usePendingRecords(recordType: 'spb' | 'pix', companyId: string) {
     const isPermitted = usePermission(`${recordType}.view`);
+    const isFocused = useIsFocused();
     const query = getPendingQuery(recordType, companyId, useAppSelector(selectToday));
     const {
         currentData,
@@ -51,7 +53,8 @@ export function usePendingRecords(recordType: 'spb' | 'pix', companyId: string) 
                         !hasActionableStatus(record)
                 )
                 .map(({ record }) => record.id),
-        shallowEqual
+        // The covered Menu would otherwise re-render for each transfer of a batch.
+        (previousIds, ids) => !isFocused || shallowEqual(previousIds, ids)
     );
     const records = useMemo(() => {
         const resolvedIdSet = new Set(resolvedIds);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/button';
@@ -10,16 +10,23 @@ import { useHasElapsed } from '@/hooks/useHasElapsed';
 /** Stop takes the place of Confirm, so the second tap of a double tap would land on it. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
+export interface BatchProgressHandle {
+    setFinishedCount: (finishedCount: number) => void;
+}
+
 interface BatchProgressProps {
-    finishedCount: number;
+    /** Progress arrives through the ref, so that it does not re-render the whole sheet. */
+    ref: Ref<BatchProgressHandle>;
     count: number;
     onStop: () => void;
 }
 
-export function BatchProgress({ finishedCount, count, onStop }: BatchProgressProps) {
+export function BatchProgress({ ref, count, onStop }: BatchProgressProps) {
     const { t } = useTranslation();
     const canStop = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
     const [isStopping, setIsStopping] = useState(false);
+    const [finishedCount, setFinishedCount] = useState(0);
+    useImperativeHandle(ref, () => ({ setFinishedCount }), []);
 
     function stopBatch() {
         setIsStopping(true);

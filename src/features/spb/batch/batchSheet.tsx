@@ -10,14 +10,11 @@ import { approveBatch, type BatchResult } from '@/redux/batch/batchApproval';
 import { setSelection } from '@/redux/batch/selectionSlice';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { showNotice } from '@/redux/notices/noticesSlice';
-import { BatchProgress } from './batchProgress';
+import { BatchProgress, type BatchProgressHandle } from './batchProgress';
 import { BatchResults } from './batchResults';
 import { BatchReview } from './batchReview';
 
-type BatchStep =
-    | { name: 'review' }
-    | { name: 'progress'; finishedCount: number; count: number }
-    | { name: 'results'; results: BatchResult[] };
+type BatchStep = { name: 'review' } | { name: 'progress'; count: number } | { name: 'results'; results: BatchResult[] };
 
 /** Takes the selected transfers through review, sending and results in one sheet. */
 export function BatchSheet({ controller, companyId }: { controller: SheetController; companyId: string }) {
@@ -27,6 +24,7 @@ export function BatchSheet({ controller, companyId }: { controller: SheetControl
     const [selection] = useState(useAppSelector((state) => state.selection) ?? []);
     const [step, setStep] = useState<BatchStep>({ name: 'review' });
     const [isBusy, runBatch] = useExclusiveTask();
+    const progressRef = useRef<BatchProgressHandle>(null);
     const abortControllerRef = useRef<AbortController>(null);
 
     // A batch never runs on without its Stop button.
@@ -42,8 +40,8 @@ export function BatchSheet({ controller, companyId }: { controller: SheetControl
             dispatch(showNotice('warning', t(`batch.biometrics.${result}`)));
             return;
         }
-        const onProgress = (finishedCount: number) => setStep({ name: 'progress', finishedCount, count });
-        onProgress(0);
+        const onProgress = (finishedCount: number) => progressRef.current?.setFinishedCount(finishedCount);
+        setStep({ name: 'progress', count });
         dispatch(setSelection(null));
         setStep({ name: 'results', results: await dispatch(approveBatch(transfers, { signal, onProgress })) });
     }
@@ -59,7 +57,13 @@ export function BatchSheet({ controller, companyId }: { controller: SheetControl
                     onBack={controller.close}
                 />
             )}
-            {step.name === 'progress' && <BatchProgress {...step} onStop={() => abortControllerRef.current?.abort()} />}
+            {step.name === 'progress' && (
+                <BatchProgress
+                    ref={progressRef}
+                    count={step.count}
+                    onStop={() => abortControllerRef.current?.abort()}
+                />
+            )}
             {step.name === 'results' && (
                 <BatchResults companyId={companyId} results={step.results} onDone={controller.close} />
             )}

@@ -15,7 +15,9 @@ const ENROLLMENT_VALUE = 'enrolled';
 
 /** Android decrypts without a prompt for 5 seconds after any authentication. The remainder is a margin. */
 const ANDROID_KEY_VALIDITY_MS = 5_200;
-const KEY_VALIDITY_POLL_INTERVAL_MS = 100;
+/** Some Android prompts pause the activity, and report their result before it resumes. */
+const ANDROID_RESUME_TIMEOUT_MS = 2_000;
+const POLL_INTERVAL_MS = 100;
 
 const UNAVAILABLE_ERROR_CODES: unknown[] = [
     ERROR_CODE.AUTH_INVALIDATED,
@@ -24,6 +26,12 @@ const UNAVAILABLE_ERROR_CODES: unknown[] = [
     ERROR_CODE.BIOMETRIC_UNAVAILABLE,
     ERROR_CODE.PASSCODE_NOT_SET
 ];
+
+async function waitWhile(condition: () => boolean, timeoutMs = Infinity) {
+    for (let elapsedMs = 0; elapsedMs < timeoutMs && condition(); elapsedMs += POLL_INTERVAL_MS) {
+        await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+}
 
 async function enroll(): Promise<boolean> {
     try {
@@ -62,9 +70,7 @@ export function createBiometrics({ clock, lifecycle }: Pick<PlatformServices, 'c
             if (!(await getSupportedBiometryType()) || !(await hasGenericPassword({ service: BIOMETRIC_SERVICE }))) {
                 return 'unavailable';
             }
-            while (canKeystoreSkipPrompt()) {
-                await new Promise<void>((resolve) => setTimeout(resolve, KEY_VALIDITY_POLL_INTERVAL_MS));
-            }
+            await waitWhile(canKeystoreSkipPrompt);
             const credentials = await getGenericPassword({
                 service: BIOMETRIC_SERVICE,
                 accessControl: ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
@@ -75,6 +81,10 @@ export function createBiometrics({ clock, lifecycle }: Pick<PlatformServices, 'c
                 return 'unavailable';
             }
             lastAuthenticationTime = clock.getTime();
+            await waitWhile(
+                () => Platform.OS === 'android' && lifecycle.getStatus() !== 'active',
+                ANDROID_RESUME_TIMEOUT_MS
+            );
             return 'success';
         } catch (error) {
             return UNAVAILABLE_ERROR_CODES.includes((error as { code?: string }).code) ? 'unavailable' : 'failed';

@@ -187,6 +187,17 @@ describe('biometrics', () => {
         expect([await result, Date.now() - foregroundTime]).toEqual(['success', expectedDelayMs]);
     });
 
+    test('on Android, reports a success once the activity that the prompt paused has resumed', async () => {
+        const readItem = keychain.getGenericPassword.getMockImplementation();
+        keychain.getGenericPassword.mockImplementationOnce((options) => {
+            setAppStatus('background');
+            setTimeout(() => setAppStatus('active'), 250);
+            return readItem(options);
+        });
+        const delayMs = Platform.OS === 'android' ? expectedDelayMs + 300 : 0;
+        expect(await measureAuthentication()).toEqual({ result: 'success', delayMs });
+    });
+
     test('prompts again at once after a canceled prompt', async () => {
         keychain.getGenericPassword.mockRejectedValueOnce({ code: 'E_AUTH_CANCELED' });
         await measureAuthentication();

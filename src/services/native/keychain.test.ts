@@ -76,9 +76,11 @@ describe('biometrics', () => {
 
     async function measureAuthentication() {
         const startTime = Date.now();
-        const result = biometrics.authenticate(prompt);
+        const measurement = biometrics
+            .authenticate(prompt)
+            .then((result) => ({ result, delayMs: Date.now() - startTime }));
         await jest.runAllTimersAsync();
-        return { result: await result, delayMs: Date.now() - startTime };
+        return measurement;
     }
 
     beforeEach(async () => {

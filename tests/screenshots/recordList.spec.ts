@@ -31,6 +31,8 @@ test('slow refresh, failed refresh and invalid periods', async ({ app, server, p
         .waitFor();
     await app.getButton(t('common.back')).click();
     await page.getByRole('switch').waitFor({ state: 'detached' });
+    // A list that is reopened at once still has its pages, and sends no request.
+    await page.waitForTimeout(2_000);
     const hold = server.holdRequests({ path: '/spb', stage: 'request' });
     server.addFault({ type: 'serverError', path: '/spb' });
     await app.getButton(t('spb.title')).click();

@@ -4,12 +4,14 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiResult, ReadError } from '@/api/apiError';
 import { STALE_DATA_AGE_MS } from '@/constants/limits';
 
+type ReadResult = Promise<ApiResult<unknown, ReadError>>;
+
 // Typing it as an AppThunk would make RootState depend on itself.
-type ReadThunk = (...parameters: never[]) => Promise<ApiResult<unknown, ReadError>>;
+type ReadThunk = (...parameters: never[]) => ReadResult;
 
 /** An endpoint's `query` returns a thunk, so that every read shares the session and reconciliation logic. */
 const dispatchReadThunk: BaseQueryFn<ReadThunk, unknown, ReadError> = (readThunk, { dispatch }) =>
-    dispatch(readThunk as () => unknown) as ReturnType<ReadThunk>;
+    dispatch(readThunk as () => ReadResult);
 
 /** Each domain adds its reads with `injectEndpoints`. Actions are thunks, since their arguments can hold secrets. */
 export const serverApi = createApi({
